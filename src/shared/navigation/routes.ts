@@ -1,0 +1,42 @@
+import type {NavigatorScreenParams} from '@react-navigation/native';
+import type {NativeStackScreenProps} from '@react-navigation/native-stack';
+import type {ProviderKind} from '@domain/providers/provider';
+
+/** The drawer lists those of these that belong to the current role. */
+export type DrawerRoutes = {
+  Home: undefined;
+  Orders: undefined;
+  Schedule: undefined;
+  Earnings: undefined;
+  Vehicles: undefined;
+  Requests: undefined;
+  Profile: undefined;
+};
+
+/** Flows, which push on a native stack above the drawer. */
+export type StackRoutes = {
+  SignIn: undefined;
+  ProfileSetup: undefined;
+  Main: NavigatorScreenParams<DrawerRoutes> | undefined;
+  Courier: undefined;
+  Taxi: undefined;
+  Outstation: undefined;
+  RentalBrowse: undefined;
+  CarDetail: {carId: string};
+  Payment: {orderId: string};
+  /** Tracking while a trip is active, and its receipt once it has ended. */
+  Order: {orderId: string};
+  Rental: {orderId: string};
+  Job: {orderId: string};
+  Receipt: {orderId: string};
+  Rating: {orderId: string};
+  Chat: {orderId: string};
+  Report: {orderId: string};
+  Inspection: {orderId: string; stage: 'handover' | 'return'};
+  CarEditor: {carId?: string};
+  Onboarding: {kind: ProviderKind};
+  SavedPlaces: undefined;
+};
+
+export type ScreenProps<Name extends keyof StackRoutes> =
+  NativeStackScreenProps<StackRoutes, Name>;

@@ -1,0 +1,5 @@
+module.exports = {
+  displayName: 'screens',
+  rootDir: '../..',
+  roots: ['<rootDir>/test/screens'],
+};
