@@ -1,0 +1,16 @@
+import {DAY, type Day, type Instant} from '../time';
+import type {RentalCar} from './car';
+
+/** The days that are charged: each 24 hours begun, and at least one. */
+export const rentalDays = (start: Instant, end: Instant): number =>
+  Math.max(1, Math.ceil((end - start) / DAY));
+
+/** A rental occupies every date that it touches, the first and last included. */
+export const isCarFree = (
+  car: Pick<RentalCar, 'blockedDates' | 'rentedDates'>,
+  first: Day,
+  last: Day,
+): boolean =>
+  ![...car.blockedDates, ...car.rentedDates].some(
+    day => first <= day && day <= last,
+  );
