@@ -1,6 +1,6 @@
 import type {Point} from '../places/geo';
 import type {CellRange} from './cell';
-import {halvesOf, metresToBox, type Origin, type Tile} from './tile';
+import {canHalve, halvesOf, metresToBox, type Origin, type Tile} from './tile';
 
 /** Firestore allows 30 disjunctions, and each one adds to a query's time. */
 const MAX_RANGES = 12;
@@ -29,7 +29,7 @@ export function fitTiles(
       crowds.some(crowd => metresToBox(crowd, box) < width * GRADE));
   const fitted: Tile[] = [];
   const fit = (tile: Tile): void => {
-    if (tile.distance <= radius && tile.bits < 50 && isTooWide(tile)) {
+    if (tile.distance <= radius && canHalve(tile) && isTooWide(tile)) {
       halvesOf(origin, tile).forEach(fit);
     } else {
       fitted.push(tile);

@@ -28,6 +28,7 @@ export interface Tile extends CellRange {
   distance: number;
 }
 
+const POLAR = 84;
 const METRES_PER_DEGREE = metresBetween({lat: 0, lng: 0}, {lat: 0, lng: 1});
 
 export function metresToBox(point: Point, box: Box): number {
@@ -56,6 +57,11 @@ function tileOf(
   const width = (east - west) * METRES_PER_DEGREE * Math.cos(widestAt);
   const distance = metresToBox(point, box);
   return {from, to, geohash, bits, box, width, distance};
+}
+
+/** Round a pole, tiles are slivers, and halving them only multiplies them. */
+export function canHalve({bits, box}: Tile): boolean {
+  return bits < GEOHASH_BITS && box.south < POLAR && box.north > -POLAR;
 }
 
 /** The halves of a tile that have unread keys, in key order. */
