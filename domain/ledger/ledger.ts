@@ -43,7 +43,7 @@ export interface Payout {
  */
 export type DueKind = 'fee' | 'cash' | 'compensation';
 
-/** Its id is `<orderId>:<kind>`. */
+/** Its id is `<orderId>:<kind>`, and for compensation `:<userId>` after that. */
 export interface Due {
   id: string;
   userId: string;

@@ -34,12 +34,14 @@ export const OPERATOR_ACTIONS = [
 ] as const;
 export type OperatorActionName = (typeof OPERATOR_ACTIONS)[number];
 
-/** The operator types the first four fields, so they may hold anything. */
+/** The operator types the first five fields, so they may hold anything. */
 export interface OperatorAction {
   id: string;
   action?: unknown;
   /** The id of the order, due, car or report. */
   target?: unknown;
+  /** Whom to compensate. */
+  to?: unknown;
   rupees?: unknown;
   text?: unknown;
   outcome?: 'done' | 'refused';

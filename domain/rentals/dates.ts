@@ -1,3 +1,4 @@
+import type {Order} from '../orders/order';
 import {DAY, type Day, type Instant} from '../time';
 import type {RentalCar} from './car';
 
@@ -11,6 +12,15 @@ export const isCarFree = (
   first: Day,
   last: Day,
 ): boolean =>
-  ![...car.blockedDates, ...car.rentedDates].some(
-    day => first <= day && day <= last,
+  ![...car.blockedDates, ...car.rentedDates].some(day =>
+    occupies({rentalStart: first, rentalEnd: last}, day),
   );
+
+export const occupies = (
+  {rentalStart, rentalEnd}: Pick<Order, 'rentalStart' | 'rentalEnd'>,
+  day: Day,
+): boolean =>
+  rentalStart !== null &&
+  rentalEnd !== null &&
+  rentalStart <= day &&
+  day <= rentalEnd;

@@ -1,0 +1,114 @@
+import {clamp} from 'es-toolkit';
+import type {Input} from '@domain/contract/callables';
+import {Refusal} from '@domain/contract/refusal';
+import {TIMES} from '@domain/limits';
+import {lastHeardAt} from '@domain/orders/cancellation';
+import {needsPhoto, needsPin, STEP_RESULTS} from '@domain/orders/jobSteps';
+import type {Order} from '@domain/orders/order';
+import {atomically} from '../core/atomically';
+import type {Handler} from '../core/server';
+import type {Work} from '../core/work';
+import {raiseTask} from '../operator/queue';
+import {move, outOfTurn} from './move';
+import {noSuchOrder} from './parties';
+
+type Step = Input<'advanceJob'>;
+
+function checkStep(order: Order, {step, photoKey, pinSkipped}: Step): void {
+  if (step === 'return' && order.service !== 'courier') {
+    throw new Refusal('invalid', 'Only a parcel can go back to its sender.');
+  }
+  if (needsPhoto(order, step) && !photoKey) {
+    throw new Refusal(
+      'invalid',
+      'Take a photo of the parcel first.',
+      'photoKey',
+    );
+  }
+  if (needsPin(order, step) && !pinSkipped) {
+    throw new Refusal('conflict', 'Enter the customer’s PIN first.');
+  }
+}
+
+function fieldsOf(
+  work: Work,
+  order: Order,
+  {step, photoKey}: Step,
+): Partial<Order> {
+  switch (step) {
+    case 'arrive':
+      // The wait runs from when the server heard, which a phone can't backdate.
+      return {
+        noShowAt: Math.max(work.now, order.scheduledAt ?? 0) + TIMES.noShow,
+      };
+    case 'start':
+      return {proofPhotoKey: photoKey};
+    default:
+      return {
+        dropoffPhotoKey: photoKey,
+        ending: step === 'return' ? 'returned' : 'done',
+      };
+  }
+}
+
+/** Returns its refusal for a job that was lost, as the note to the operator must be committed. */
+async function takeStep(
+  work: Work,
+  uid: string,
+  input: Step,
+): Promise<Refusal | null> {
+  const {orderId, step, at, photoKey} = input;
+  const order = await work.read('orders', orderId);
+  const takenAway = order?.formerProviderIds.includes(uid);
+  if (
+    !order ||
+    order.service === 'rental' ||
+    (order.providerId !== uid && !takenAway)
+  ) {
+    throw noSuchOrder();
+  }
+
+  const {status, time} = STEP_RESULTS[step];
+  const done =
+    status === 'completed'
+      ? order.status === 'completed'
+      : order[time] !== null;
+  if (done && !takenAway) {
+    return null;
+  }
+  if (takenAway || !order.open) {
+    if (step !== 'arrive') {
+      const what = step === 'start' ? 'a pick-up' : 'finishing';
+      const todo = `The provider ${uid} reported ${what} after losing this job. Find out what happened, and compensate them if that is fair.`;
+      await raiseTask(
+        work,
+        'refused_step',
+        `orders/${orderId}`,
+        todo,
+        photoKey,
+      );
+    }
+    return takenAway
+      ? new Refusal('conflict', 'This job is no longer yours.')
+      : outOfTurn(order, 'provider');
+  }
+
+  checkStep(order, input);
+  await move(work, order, status, 'provider', {
+    ...fieldsOf(work, order, input),
+    ...(needsPin(order, step) && {pin: 'unchecked'}),
+    [time]: clamp(at, lastHeardAt(order, null), work.now),
+  });
+  return null;
+}
+
+export const advanceJob: Handler<'advanceJob'> = async (
+  server,
+  {uid},
+  input,
+) => {
+  const refusal = await atomically(server, work => takeStep(work, uid, input));
+  if (refusal) {
+    throw refusal;
+  }
+};
