@@ -188,6 +188,10 @@ service cloud.firestore {
         && (isMe(resource.data.ownerId) || (resource.data.listed == true && isMember()));
     }
 
+    match /carDetails/{id} {
+      allow get: if isMe(resource.data.ownerId);
+    }
+
     // A proof photo may be awaited before it has arrived, hence the first case.
     function maySeePhoto() {
       return resource == null
