@@ -1,0 +1,110 @@
+import {chunk, clamp} from 'es-toolkit';
+import {useState, type ReactNode} from 'react';
+import {View} from 'react-native';
+import {
+  addDays,
+  dayOf,
+  eachDay,
+  formatDay,
+  instantOf,
+  weekOf,
+  type Day,
+} from '@domain/time';
+import {CalendarDay} from './CalendarDay';
+import type {DayRange} from './dayRange';
+import {IconButton} from './IconButton';
+import {Text} from './Text';
+
+const monthOf = (day: Day): Day => formatDay(day, 'YYYY-MM-01');
+
+interface Props {
+  min?: Day;
+  max?: Day;
+  selected?: readonly Day[];
+  range?: DayRange | null;
+  /** Struck through, and closed to taps. */
+  unavailable?: readonly Day[];
+  /** Dotted days, and the word for what the dot means. */
+  marked?: {days: readonly Day[]; meaning: string};
+  /** Without it, the calendar is only for reading. */
+  onPick?: (day: Day) => unknown;
+}
+
+export function Calendar({
+  min = '2000-01-01',
+  max = '2999-12-31',
+  selected = [],
+  range,
+  unavailable = [],
+  marked,
+  onPick,
+}: Props): ReactNode {
+  const today = dayOf(Date.now());
+  const [month, setMonth] = useState(() => {
+    const wanted = instantOf(range?.start ?? selected[0] ?? today);
+    return monthOf(dayOf(clamp(wanted, instantOf(min), instantOf(max))));
+  });
+  const nextMonth = monthOf(addDays(month, 31));
+  const lastWeek = weekOf(addDays(nextMonth, -1));
+  const weeks = chunk(eachDay(weekOf(month), addDays(lastWeek, 6)), 7);
+  const inRange = (day: Day): boolean =>
+    !!range?.end && range.start <= day && day <= range.end;
+
+  return (
+    <View>
+      <View className="flex-row items-center">
+        <IconButton
+          icon="chevron-left"
+          label="Previous month"
+          disabled={month <= min}
+          onPress={() => setMonth(monthOf(addDays(month, -1)))}
+        />
+        <Text
+          aria-live="polite"
+          variant="strong"
+          className="flex-1 text-center">
+          {formatDay(month, 'MMMM YYYY')}
+        </Text>
+        <IconButton
+          icon="chevron-right"
+          label="Next month"
+          disabled={nextMonth > max}
+          onPress={() => setMonth(nextMonth)}
+        />
+      </View>
+      <View aria-hidden className="flex-row py-1">
+        {weeks[0]?.map(day => (
+          <Text
+            key={day}
+            variant="small"
+            tone="muted"
+            className="flex-1 text-center">
+            {formatDay(day, 'dd')}
+          </Text>
+        ))}
+      </View>
+      {weeks.map(week => (
+        <View key={week[0]} className="flex-row">
+          {week.map(day =>
+            monthOf(day) === month ? (
+              <CalendarDay
+                key={day}
+                day={day}
+                today={day === today}
+                chosen={[...selected, range?.start, range?.end].includes(day)}
+                joinsBefore={inRange(day) && day !== range?.start}
+                joinsAfter={inRange(day) && day !== range?.end}
+                outOfBounds={day < min || day > max}
+                unavailable={unavailable.includes(day)}
+                mark={marked?.days.includes(day) ? marked.meaning : undefined}
+                onPick={onPick}
+              />
+            ) : (
+              <View key={day} className="flex-1" />
+            ),
+          )}
+        </View>
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,92 @@
+import {useState, type ReactNode} from 'react';
+import {
+  dayOf,
+  formatDay,
+  formatMoment,
+  type Day,
+  type Instant,
+} from '@domain/time';
+import {Button} from './Button';
+import {Calendar} from './Calendar';
+import type {FieldProps} from './Field';
+import {PickerField} from './PickerField';
+import {Row} from './Row';
+import {Sheet} from './Sheet';
+import {TIME_STEP, TimeGrid} from './TimeGrid';
+
+interface Picking {
+  value: Instant | null | undefined;
+  onChange: (at: Instant) => void;
+  min?: Instant;
+  max?: Instant;
+  unavailable?: readonly Day[];
+}
+
+function DayThenTime({
+  value,
+  onChange,
+  min,
+  max,
+  unavailable,
+}: Picking): ReactNode {
+  const [day, setDay] = useState<Day | null>(null);
+  return day ? (
+    <>
+      <Row
+        title={formatDay(day, 'dddd, D MMMM')}
+        trailing={
+          <Button
+            variant="link"
+            label="Change date"
+            onPress={() => setDay(null)}
+          />
+        }
+      />
+      <TimeGrid day={day} value={value} min={min} max={max} onPick={onChange} />
+    </>
+  ) : (
+    <Calendar
+      // Late at night, the first half hour on offer is tomorrow's.
+      min={min ? dayOf(Math.ceil(min / TIME_STEP) * TIME_STEP) : undefined}
+      max={max ? dayOf(max) : undefined}
+      selected={value ? [dayOf(value)] : []}
+      unavailable={unavailable}
+      onPick={setDay}
+    />
+  );
+}
+
+export function DateTimeField({
+  value,
+  onChange,
+  min,
+  max,
+  unavailable,
+  ...field
+}: Picking & FieldProps): ReactNode {
+  const [open, setOpen] = useState(false);
+  return (
+    <>
+      <PickerField
+        {...field}
+        icon="calendar-clock-outline"
+        value={value ? formatMoment(value, Date.now()) : null}
+        placeholder="Choose a date and time"
+        onPress={() => setOpen(true)}
+      />
+      <Sheet
+        open={open}
+        onClose={() => setOpen(false)}
+        icon="calendar-clock-outline"
+        title={field.label}>
+        <DayThenTime
+          {...{value, min, max, unavailable}}
+          onChange={at => {
+            onChange(at);
+            setOpen(false);
+          }}
+        />
+      </Sheet>
+    </>
+  );
+}

@@ -1,0 +1,37 @@
+import type {ReactNode} from 'react';
+import {
+  useController,
+  type Control,
+  type FieldPath,
+  type FieldValues,
+} from 'react-hook-form';
+import {TextField, type TextFieldProps} from './TextField';
+
+interface Props<Values extends FieldValues, Output> extends TextFieldProps {
+  control: Control<Values, unknown, Output>;
+  name: FieldPath<Values>;
+}
+
+/** A text field whose value, error and focus belong to a react-hook-form form. */
+export function FormField<Values extends FieldValues, Output = Values>({
+  control,
+  name,
+  error,
+  onChangeText,
+  ...props
+}: Props<Values, Output>): ReactNode {
+  const {field, fieldState} = useController({control, name});
+  return (
+    <TextField
+      ref={field.ref}
+      value={String(field.value ?? '')}
+      error={fieldState.error?.message ?? error}
+      onBlur={field.onBlur}
+      onChangeText={text => {
+        field.onChange(text);
+        onChangeText?.(text);
+      }}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,73 @@
+import {useIsFocused} from '@react-navigation/native';
+import {FlashList} from '@shopify/flash-list';
+import type {ReactElement, ReactNode} from 'react';
+import {Platform, View} from 'react-native';
+import {ErrorState} from './ErrorState';
+import {HomeBarSpace} from './HomeBarSpace';
+import {Loading} from './Loading';
+
+interface Props<Item> {
+  items: readonly Item[];
+  keyOf: (item: Item) => string;
+  renderItem: (item: Item) => ReactElement;
+  /** Tells rows of different shapes apart, so that each is recycled as its own kind. */
+  kindOf?: (item: Item) => string;
+  header?: ReactNode;
+  empty: ReactNode;
+  /** Of the first page or of a later one. */
+  loading?: boolean;
+  error?: string | null;
+  onRetry?: () => unknown;
+  onEndReached?: () => void;
+}
+
+export function PagedList<Item>({
+  items,
+  keyOf,
+  renderItem,
+  kindOf,
+  header,
+  empty,
+  loading,
+  error,
+  onRetry,
+  onEndReached,
+}: Props<Item>): ReactNode {
+  // In a browser a covered screen's rows have no height, so all of them would fit and be drawn.
+  if (!useIsFocused() && Platform.OS === 'web') {
+    return null;
+  }
+
+  function ending(): ReactNode {
+    if (error) {
+      return <ErrorState message={error} onRetry={onRetry} />;
+    }
+    return loading ? <Loading /> : items.length === 0 && empty;
+  }
+
+  return (
+    <FlashList
+      data={items}
+      keyExtractor={keyOf}
+      getItemType={kindOf}
+      renderItem={({item}) => (
+        <View className="px-4 pb-3">{renderItem(item)}</View>
+      )}
+      ListHeaderComponent={
+        <View className={header ? 'gap-4 p-4' : 'h-4'}>{header}</View>
+      }
+      ListFooterComponent={
+        <>
+          {ending()}
+          <HomeBarSpace />
+        </>
+      }
+      onEndReached={onEndReached}
+      onEndReachedThreshold={1}
+      // A new first row must push the rest down, not arrive out of sight above them.
+      maintainVisibleContentPosition={{disabled: true}}
+      keyboardShouldPersistTaps="handled"
+      tabIndex={0}
+    />
+  );
+}

@@ -1,0 +1,58 @@
+import type {ReactNode} from 'react';
+import {Pressable, View} from 'react-native';
+import type {Tone} from '../theme/tones';
+import {Icon, type IconName} from './Icon';
+import {IconTile} from './IconTile';
+import {Spinner} from './Spinner';
+import {Text} from './Text';
+import {useLockedPress} from './useLockedPress';
+
+interface Props {
+  title: string;
+  subtitle?: string;
+  icon?: IconName;
+  tone?: Tone;
+  /** Stands where the icon would. */
+  leading?: ReactNode;
+  /** Replaces the chevron. In a row that can be pressed, it must not be a control. */
+  trailing?: ReactNode;
+  onPress?: () => unknown;
+}
+
+export function Row({
+  title,
+  subtitle,
+  icon,
+  tone,
+  leading,
+  trailing,
+  onPress,
+}: Props): ReactNode {
+  const {locked, press} = useLockedPress(onPress);
+  const chevron = onPress && <Icon name="chevron-right" tone="outline" />;
+  const content = (
+    <View className="min-h-12 flex-row items-center gap-3 py-2">
+      {icon ? <IconTile icon={icon} tone={tone} /> : leading}
+      <View className="flex-1">
+        <Text
+          tone={tone === 'danger' ? 'danger' : 'ink'}
+          className="font-medium">
+          {title}
+        </Text>
+        {!!subtitle && <Text variant="caption">{subtitle}</Text>}
+      </View>
+      {locked ? <Spinner /> : (trailing ?? chevron)}
+    </View>
+  );
+  return onPress ? (
+    <Pressable
+      role="button"
+      disabled={locked}
+      onPress={press}
+      className="active:opacity-60">
+      {content}
+    </Pressable>
+  ) : (
+    content
+  );
+}

@@ -1,0 +1,58 @@
+import {tva} from '@gluestack-ui/utils/nativewind-utils';
+import type {ReactNode} from 'react';
+import {Pressable, View} from 'react-native';
+import type {Chip} from './ChoiceChips';
+import {Text} from './Text';
+
+const segment = tva({
+  base: 'min-h-10 grow justify-center rounded-xl border border-transparent px-1',
+  variants: {
+    chosen: {true: 'border-outline bg-card'},
+    disabled: {true: 'opacity-40'},
+  },
+});
+
+interface Props<Value> {
+  label: string;
+  options: readonly Omit<Chip<Value>, 'icon'>[];
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+/** Two to four short choices that share the full width. */
+export function Segments<const Value>({
+  label,
+  options,
+  value,
+  onChange,
+}: Props<Value>): ReactNode {
+  return (
+    <View
+      role="radiogroup"
+      aria-label={label}
+      className="flex-row rounded-2xl bg-inset px-1">
+      {options.map(option => {
+        const chosen = option.value === value;
+        return (
+          <Pressable
+            key={option.label}
+            role="radio"
+            aria-checked={chosen}
+            disabled={option.disabled}
+            onPress={() => onChange(option.value)}
+            className="min-w-12 shrink grow py-1 active:opacity-70">
+            <View className={segment({chosen, disabled: option.disabled})}>
+              <Text
+                variant="label"
+                tone={chosen ? 'ink' : 'muted'}
+                numberOfLines={1}
+                className="text-center">
+                {option.label}
+              </Text>
+            </View>
+          </Pressable>
+        );
+      })}
+    </View>
+  );
+}

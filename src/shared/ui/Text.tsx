@@ -1,0 +1,39 @@
+import {tva} from '@gluestack-ui/utils/nativewind-utils';
+import type {ReactNode} from 'react';
+import {Text as NativeText, type TextProps} from 'react-native';
+import {inks, type Ink} from '../theme/tones';
+
+const variants = {
+  hero: 'font-black text-4xl',
+  figure: 'font-black text-2xl',
+  title: 'font-bold text-xl',
+  heading: 'font-bold text-lg',
+  strong: 'font-bold text-base',
+  body: 'font-normal text-base',
+  label: 'font-medium text-sm',
+  caption: 'font-normal text-sm',
+  small: 'font-medium text-xs',
+  section: 'font-bold text-xs uppercase tracking-widest',
+};
+
+const text = tva({base: '', variants: {variant: variants, tone: inks}});
+
+interface Props extends TextProps {
+  variant?: keyof typeof variants;
+  tone?: Ink;
+}
+
+export function Text({
+  variant = 'body',
+  tone = variant === 'caption' || variant === 'section' ? 'muted' : 'ink',
+  className,
+  ...props
+}: Props): ReactNode {
+  return (
+    <NativeText
+      maxFontSizeMultiplier={1.6}
+      className={text({variant, tone, class: className})}
+      {...props}
+    />
+  );
+}

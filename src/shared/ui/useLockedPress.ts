@@ -1,0 +1,32 @@
+import {useRef, useState} from 'react';
+import {toast} from './toast';
+
+/**
+ * Ignores further presses until the promise that a press returned has settled.
+ * A failure that the caller left uncaught is shown, so that none is silent.
+ */
+export function useLockedPress(onPress?: () => unknown): {
+  locked: boolean;
+  press: () => void;
+} {
+  // State alone would let a second tap through before the next render.
+  const running = useRef(false);
+  const [locked, setLocked] = useState(false);
+
+  function lock(on: boolean): void {
+    running.current = on;
+    setLocked(on);
+  }
+
+  function press(): void {
+    const outcome = running.current ? undefined : onPress?.();
+    if (outcome instanceof Promise) {
+      lock(true);
+      outcome
+        .catch((error: Error) => toast(error.message))
+        .finally(() => lock(false));
+    }
+  }
+
+  return {locked, press};
+}
