@@ -1,0 +1,20 @@
+import type {Ports} from '@/shared/ports/ports';
+import {backend} from './standIns/backend';
+import {camera} from './standIns/camera';
+import {gps} from './standIns/gps';
+import {handset, notifier} from './standIns/handset';
+import {SchematicMap} from './standIns/map/SchematicMap';
+import {network} from './standIns/network';
+import {phoneStorage} from './standIns/storage';
+
+export const createBrowserPorts = (): Ports => ({
+  backend,
+  storage: phoneStorage('storage'),
+  keychain: phoneStorage('keychain'),
+  network,
+  location: gps,
+  camera,
+  handset,
+  Map: SchematicMap,
+  notifier,
+});

@@ -1,0 +1,55 @@
+import {bounds, type Bounds, type Map as LeafletMap} from 'leaflet';
+import type {Point} from '@domain/places/geo';
+import {BENGALURU} from '../../../city/bengaluru';
+import type {MapPalette} from './palette';
+
+interface Label extends Point {
+  text: string;
+  font: string;
+  fromZoom: number;
+}
+
+/** Where two would overlap, the earlier one is drawn. */
+const LABELS: Label[] = [
+  ...Object.entries(BENGALURU).map(([name, {lat, lng}]) => ({
+    lat,
+    lng,
+    text: name.toUpperCase(),
+    font: '11px Roboto-Medium, sans-serif',
+    fromZoom: 10.5,
+  })),
+];
+
+/** Keeps a name from under a marker that stands on the same spot. */
+const DROP = 26;
+const ROOM = 14;
+
+export function drawLabels(
+  pen: CanvasRenderingContext2D,
+  map: LeafletMap,
+  palette: MapPalette,
+): void {
+  Object.assign(pen, {
+    textAlign: 'center',
+    lineJoin: 'round',
+    lineWidth: 4,
+    strokeStyle: palette.land,
+    fillStyle: palette.label,
+  });
+  const view = map.getBounds().pad(0.2);
+  const taken: Bounds[] = [];
+  for (const {lat, lng, text, font, fromZoom} of LABELS) {
+    if (map.getZoom() < fromZoom || !view.contains([lat, lng])) {
+      continue;
+    }
+    pen.font = font;
+    const at = map.latLngToContainerPoint([lat, lng]).add([0, DROP]);
+    const half = pen.measureText(text).width / 2 + ROOM;
+    const box = bounds(at.subtract([half, ROOM]), at.add([half, ROOM]));
+    if (!taken.some(other => other.overlaps(box))) {
+      taken.push(box);
+      pen.strokeText(text, at.x, at.y);
+      pen.fillText(text, at.x, at.y);
+    }
+  }
+}

@@ -1,0 +1,59 @@
+import type {Paise} from '@domain/money';
+import type {Approval, ProviderKind} from '@domain/providers/provider';
+import type {Instant} from '@domain/time';
+
+export interface Sms {
+  phone: string;
+  text: string;
+  at: Instant;
+}
+
+/** With `timeout` the gateway does what was asked, and its answer is lost. */
+export const GATEWAY_OUTCOMES = ['succeed', 'fail', 'timeout'] as const;
+export type GatewayOutcome = (typeof GATEWAY_OUTCOMES)[number];
+
+/** How the next calls end, in turn. Those after them succeed. */
+export interface GatewayPlan {
+  call: 'charge' | 'refund';
+  /** A charge's id, a customer's id, or `anyone`. */
+  subject: string;
+  outcomes: GatewayOutcome[];
+}
+
+export interface Charge {
+  /** The order's id, followed by `:fee` for a cancellation fee. */
+  id: string;
+  paymentId: string;
+  customerId: string;
+  amount: Paise;
+  refunded: boolean;
+}
+
+/** With `silent` nothing gets through, and the phone still believes it is connected. */
+export const NETWORK_MODES = ['on', 'slow', 'silent', 'off'] as const;
+export type NetworkMode = (typeof NETWORK_MODES)[number];
+
+/** The ports through which one phone reaches the emulators. */
+export interface LinkPorts {
+  auth: number;
+  firestore: number;
+  functions: number;
+}
+
+export interface Applicant extends Approval {
+  profileId: string;
+  name: string;
+  kind: ProviderKind;
+  vehicle: string | null;
+}
+
+/** All that the panel shows of the server's side. */
+export interface Overview {
+  /** Differs at each start, as the emulators then begin empty. */
+  runId: string;
+  inbox: Sms[];
+  nextCharge: GatewayOutcome;
+  books: Charge[];
+  simulating: boolean;
+  applicants: Applicant[];
+}
