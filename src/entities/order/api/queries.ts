@@ -1,0 +1,42 @@
+import type {Role} from '@domain/accounts/user';
+import type {Order, Side} from '@domain/orders/order';
+import {LONGEST_LIST, type Query} from '@/shared/firebase/query';
+
+export const openOrders = (uid: string, side: Side): Query<'orders'> => ({
+  from: 'orders',
+  where: [
+    [`${side}Id`, '==', uid],
+    ['open', '==', true],
+  ],
+  limit: LONGEST_LIST,
+});
+
+export const orderHistory = (
+  uid: string,
+  role: Role,
+  limit: number,
+): Query<'orders'> => ({
+  from: 'orders',
+  where:
+    role === 'customer'
+      ? [['customerId', '==', uid]]
+      : [
+          ['providerId', '==', uid],
+          ['kind', '==', role],
+        ],
+  orderBy: ['createdAt', 'desc'],
+  limit,
+});
+
+export const latestPing = (
+  order: Pick<Order, 'id' | 'customerId' | 'providerId'>,
+): Query<'locationPings'> => ({
+  from: 'locationPings',
+  where: [
+    ['orderId', '==', order.id],
+    ['customerId', '==', order.customerId],
+    ['providerId', '==', order.providerId],
+  ],
+  orderBy: ['at', 'desc'],
+  limit: 1,
+});

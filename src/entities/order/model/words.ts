@@ -1,0 +1,243 @@
+import {capitalize} from 'es-toolkit';
+import {formatRupees} from '@domain/money';
+import type {Ending, Order, PaymentState, Side} from '@domain/orders/order';
+import type {ProviderKind} from '@domain/providers/provider';
+import {formatMoment, type Instant} from '@domain/time';
+import {isScheduled} from './stages';
+
+export type OrderTone = 'neutral' | 'info' | 'success' | 'warning' | 'danger';
+
+export interface Label {
+  /** A word or three, for a badge. */
+  label: string;
+  tone: OrderTone;
+}
+
+export interface StatusWords extends Label {
+  /** One sentence on where things stand. */
+  detail: string;
+}
+
+export const PROVIDER_NOUNS: Record<ProviderKind, string> = {
+  driver: 'driver',
+  delivery: 'delivery person',
+  owner: 'owner',
+};
+
+type Row = [
+  label: string,
+  tone: OrderTone,
+  customer: string,
+  provider?: string,
+];
+
+function endingRow(order: Order, ending: Ending): Row {
+  const done: Record<ProviderKind, Row> = {
+    driver: ['Completed', 'success', 'The trip is complete.'],
+    delivery: ['Completed', 'success', 'The parcel was delivered.'],
+    owner: [
+      'Returned',
+      'success',
+      'The car is back with its owner.',
+      'You have the car back.',
+    ],
+  };
+  const rows: Record<Ending, Row> = {
+    done: done[order.kind],
+    returned: [
+      'Returned to sender',
+      'warning',
+      'Nobody took the parcel, so it went back to the sender.',
+    ],
+    unpaid: ['Cancelled', 'neutral', 'This order was not paid in time.'],
+    by_customer: [
+      'Cancelled',
+      'danger',
+      'You cancelled this order.',
+      'The customer cancelled this order.',
+    ],
+    by_owner: [
+      'Cancelled',
+      'danger',
+      'The owner cancelled this rental.',
+      'You cancelled this rental.',
+    ],
+    by_operator: ['Cancelled', 'danger', 'Chowk support cancelled this order.'],
+    no_show: [
+      'Cancelled',
+      'danger',
+      `Your ${PROVIDER_NOUNS[order.kind]} waited at the pick-up, and nobody came.`,
+      'You reported that the customer didn’t come.',
+    ],
+    nobody: [
+      `No ${PROVIDER_NOUNS[order.kind]} found`,
+      'warning',
+      'Nobody nearby was free to take this order.',
+    ],
+    declined: [
+      'Declined',
+      'danger',
+      'The owner declined this request.',
+      'You declined this request.',
+    ],
+    expired: [
+      'Expired',
+      'neutral',
+      'The owner didn’t answer in time.',
+      'This request was not answered in time.',
+    ],
+    unavailable: [
+      'Declined',
+      'danger',
+      'The car is no longer available on these dates.',
+    ],
+  };
+  return rows[ending];
+}
+
+function rentalRow({status}: Order): Row {
+  switch (status) {
+    case 'searching':
+      return [
+        'Requested',
+        'warning',
+        'Waiting for the owner to answer.',
+        'A customer wants to rent your car.',
+      ];
+    case 'assigned':
+      return [
+        'Approved',
+        'success',
+        'The car is yours for these dates.',
+        'Hand the car over at the start.',
+      ];
+    default:
+      return [
+        'Car handed over',
+        'info',
+        'Bring the car back by the end of the rental.',
+        'Confirm the return when the car is back.',
+      ];
+  }
+}
+
+function tripRow(order: Order, now: Instant): Row {
+  const noun = PROVIDER_NOUNS[order.kind];
+  if (isScheduled(order, now)) {
+    const start = formatMoment(order.search?.startsAt ?? now, now);
+    return [
+      'Scheduled',
+      'info',
+      `No ${noun} is confirmed yet. The search starts: ${start}.`,
+    ];
+  }
+  switch (order.status) {
+    case 'searching':
+      return [
+        'Searching',
+        'warning',
+        order.formerProviderIds.length > 0
+          ? `Your ${noun} can’t make it, so we are finding another.`
+          : `Finding the nearest ${noun}.`,
+      ];
+    case 'assigned':
+      return [
+        'Assigned',
+        'info',
+        `Your ${noun} is on the way to the pick-up.`,
+        'Go to the pick-up.',
+      ];
+    case 'arrived':
+      return [
+        'Arrived',
+        'info',
+        `Your ${noun} is at the pick-up.`,
+        'You are at the pick-up.',
+      ];
+    default:
+      return order.service === 'courier'
+        ? [
+            'Picked up',
+            'info',
+            'Your parcel is on its way.',
+            'Take the parcel to the drop-off.',
+          ]
+        : [
+            'On the trip',
+            'info',
+            'You are on your way.',
+            'Drive to the drop-off.',
+          ];
+  }
+}
+
+function rowOf(order: Order, now: Instant): Row {
+  if (order.ending) {
+    return endingRow(order, order.ending);
+  }
+  if (order.status === 'awaiting_payment') {
+    return ['Awaiting payment', 'warning', 'Pay to confirm this order.'];
+  }
+  return order.service === 'rental' ? rentalRow(order) : tripRow(order, now);
+}
+
+/** Where an order stands, as told to one of its sides. */
+export function statusWords(
+  order: Order,
+  side: Side,
+  now: Instant,
+): StatusWords {
+  const [label, tone, customer, provider = customer] = rowOf(order, now);
+  return {label, tone, detail: side === 'customer' ? customer : provider};
+}
+
+const PAYMENT_LABELS: Record<PaymentState, Label> = {
+  charging: {label: 'Confirming payment', tone: 'warning'},
+  declined: {label: 'Payment failed', tone: 'danger'},
+  paid: {label: 'Paid online', tone: 'success'},
+  refunding: {label: 'Refund pending', tone: 'warning'},
+  refunded: {label: 'Refunded', tone: 'info'},
+};
+
+/** Whether it is paid, or cash is due. */
+export function paymentWords(order: Order, side: Side): Label {
+  const {status, open, payMethod, paymentState} = order;
+  if (payMethod === 'online' && paymentState) {
+    return PAYMENT_LABELS[paymentState];
+  }
+  if (status === 'awaiting_payment') {
+    return {label: 'Not paid yet', tone: 'warning'};
+  }
+  if (open) {
+    const label = side === 'customer' ? 'Cash due' : 'Cash to collect';
+    return {label, tone: 'warning'};
+  }
+  return status === 'completed'
+    ? {label: 'Paid in cash', tone: 'success'}
+    : {label: 'Fare not charged', tone: 'neutral'};
+}
+
+const FEE_FATES: Record<PaymentState, string> = {
+  charging: 'is being charged',
+  declined: 'will be added to your next order',
+  paid: 'was charged',
+  refunding: 'is being refunded',
+  refunded: 'was refunded',
+};
+
+/** What became of the customer's cancellation fee, if there was one. */
+export const feeWords = ({fee}: Order): string | null =>
+  fee &&
+  `A 10% cancellation fee of ${formatRupees(fee.amount)} ${FEE_FATES[fee.state]}.`;
+
+/** "Customer", "Renter", "Driver", "Delivery person" or "Owner". */
+export function sideName(order: Order, side: Side): string {
+  if (side === 'provider') {
+    return capitalize(PROVIDER_NOUNS[order.kind]);
+  }
+  return order.service === 'rental' ? 'Renter' : 'Customer';
+}
+
+/** That side's name, or their part in the order once their account is deleted. */
+export const partyName = (order: Order, side: Side): string =>
+  order[side]?.name || sideName(order, side);

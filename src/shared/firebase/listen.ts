@@ -1,0 +1,109 @@
+import {isEqual, noop} from 'es-toolkit';
+import {
+  doc,
+  getDoc,
+  onSnapshot,
+  type DocumentSnapshot,
+  type QuerySnapshot,
+} from 'firebase/firestore';
+import type {CollectionName, Collections} from '@domain/records/collections';
+import {fromStored} from '@domain/records/stored';
+import {SECOND} from '@domain/time';
+import {connection} from '../connectivity/connectivity';
+import {answerTo} from './answerTo';
+import {firebase} from './client';
+import {toFirestoreQuery, type Query} from './query';
+import {isDenied} from './streams';
+
+export type Stop = () => void;
+
+export const stopAll =
+  (...stops: Stop[]): Stop =>
+  () =>
+    stops.forEach(stop => stop());
+
+const WITH_METADATA = {includeMetadataChanges: true};
+const FIRST_ANSWER = 8 * SECOND;
+
+/**
+ * Passes on each change, from the server's first answer on. Before that the
+ * SDK has only its empty cache, which must not replace what the phone kept.
+ */
+function listen<Snapshot extends DocumentSnapshot | QuerySnapshot, Value>(
+  subscribe: (
+    next: (snapshot: Snapshot) => void,
+    fail: (error: Error) => void,
+  ) => Stop,
+  read: (snapshot: Snapshot) => Value,
+  onValue: (value: Value) => void,
+  onError: (error: Error) => void,
+): Stop {
+  let last: Value | undefined;
+  let current = false;
+  const late = setTimeout(connection.check, FIRST_ANSWER);
+  const unsubscribe = subscribe(
+    snapshot => {
+      const wasCurrent = current;
+      current = !snapshot.metadata.fromCache;
+      if (last === undefined && !current) {
+        return;
+      }
+      clearTimeout(late);
+      if (last !== undefined && current !== wasCurrent) {
+        (current ? connection.heard : connection.check)();
+      }
+      const value = read(snapshot);
+      if (!isEqual(value, last)) {
+        last = value;
+        onValue(value);
+      }
+    },
+    error => {
+      clearTimeout(late);
+      onError(error);
+    },
+  );
+  return stopAll(unsubscribe, () => clearTimeout(late));
+}
+
+const contentOf = <Name extends CollectionName>(
+  snapshot: DocumentSnapshot,
+): Collections[Name] | null =>
+  snapshot.exists() ? (fromStored(snapshot) as Collections[Name]) : null;
+
+/** Gives null for a document that doesn't exist, or is not this person's to read. */
+export function watchDoc<Name extends CollectionName>(
+  from: Name,
+  id: string,
+  onValue: (value: Collections[Name] | null) => void,
+  onError: (error: Error) => void = noop,
+): Stop {
+  return listen<DocumentSnapshot, Collections[Name] | null>(
+    (next, fail) =>
+      onSnapshot(doc(firebase().db, from, id), WITH_METADATA, next, fail),
+    contentOf,
+    onValue,
+    error => (isDenied(error) ? onValue(null) : onError(error)),
+  );
+}
+
+export function watchQuery<Name extends CollectionName>(
+  query: Query<Name>,
+  onValue: (items: Collections[Name][]) => void,
+  onError: (error: Error) => void = noop,
+): Stop {
+  return listen<QuerySnapshot, Collections[Name][]>(
+    (next, fail) =>
+      onSnapshot(toFirestoreQuery(query), WITH_METADATA, next, fail),
+    snapshot => snapshot.docs.map(fromStored) as Collections[Name][],
+    onValue,
+    onError,
+  );
+}
+
+/** One reading of a document, or null if it doesn't exist. It throws as `call` does. */
+export const readDoc = async <Name extends CollectionName>(
+  from: Name,
+  id: string,
+): Promise<Collections[Name] | null> =>
+  contentOf<Name>(await answerTo(() => getDoc(doc(firebase().db, from, id))));
