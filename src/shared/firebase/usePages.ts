@@ -2,7 +2,7 @@ import {noop, uniqBy} from 'es-toolkit';
 import type {CollectionName, Collections} from '@domain/records/collections';
 import {watchQuery, type Stop} from './listen';
 import {LONGEST_LIST, type Query} from './query';
-import {useLive, type Live} from './useLive';
+import {useLive, type Live, type LoadStatus} from './useLive';
 
 interface Loaded<Item> {
   items: Item[];
@@ -78,3 +78,25 @@ export function usePages<Name extends CollectionName>(
   );
   return {...(data ?? NOTHING), ...rest};
 }
+
+const PROBLEMS: Partial<Record<LoadStatus, string>> = {
+  offline: 'You are offline. This will load when the network is back.',
+  failed: 'Something went wrong on our side. Please try again.',
+};
+
+/** What a `PagedList` needs to know of its pages. */
+export const listProps = <Item>(
+  pages: Pages<Item>,
+): {
+  items: Item[];
+  loading: boolean;
+  error: string | undefined;
+  onRetry: (() => void) | undefined;
+  onEndReached: () => void;
+} => ({
+  items: pages.items,
+  loading: pages.status === 'loading' || pages.loadingMore,
+  error: PROBLEMS[pages.status],
+  onRetry: pages.status === 'failed' ? pages.retry : undefined,
+  onEndReached: pages.loadMore,
+});

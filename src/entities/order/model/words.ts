@@ -3,14 +3,13 @@ import {formatRupees} from '@domain/money';
 import type {Ending, Order, PaymentState, Side} from '@domain/orders/order';
 import type {ProviderKind} from '@domain/providers/provider';
 import {formatMoment, type Instant} from '@domain/time';
+import type {Tone} from '@/shared/theme/tones';
 import {isScheduled} from './stages';
-
-export type OrderTone = 'neutral' | 'info' | 'success' | 'warning' | 'danger';
 
 export interface Label {
   /** A word or three, for a badge. */
   label: string;
-  tone: OrderTone;
+  tone: Exclude<Tone, 'brand'>;
 }
 
 export interface StatusWords extends Label {
@@ -26,7 +25,7 @@ export const PROVIDER_NOUNS: Record<ProviderKind, string> = {
 
 type Row = [
   label: string,
-  tone: OrderTone,
+  tone: Label['tone'],
   customer: string,
   provider?: string,
 ];
@@ -49,7 +48,7 @@ function endingRow(order: Order, ending: Ending): Row {
       'warning',
       'Nobody took the parcel, so it went back to the sender.',
     ],
-    unpaid: ['Cancelled', 'neutral', 'This order was not paid in time.'],
+    unpaid: ['Cancelled', 'info', 'This order was not paid in time.'],
     by_customer: [
       'Cancelled',
       'danger',
@@ -82,7 +81,7 @@ function endingRow(order: Order, ending: Ending): Row {
     ],
     expired: [
       'Expired',
-      'neutral',
+      'info',
       'The owner didn’t answer in time.',
       'This request was not answered in time.',
     ],
@@ -214,7 +213,7 @@ export function paymentWords(order: Order, side: Side): Label {
   }
   return status === 'completed'
     ? {label: 'Paid in cash', tone: 'success'}
-    : {label: 'Fare not charged', tone: 'neutral'};
+    : {label: 'Fare not charged', tone: 'info'};
 }
 
 const FEE_FATES: Record<PaymentState, string> = {

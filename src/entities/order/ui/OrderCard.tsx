@@ -1,0 +1,95 @@
+import {useNavigation} from '@react-navigation/native';
+import type {PropsWithChildren, ReactNode} from 'react';
+import {Pressable, View} from 'react-native';
+import {formatRupees, providerShare} from '@domain/money';
+import {SERVICE_NAMES, sideOf, type Order} from '@domain/orders/order';
+import {formatMoment, MINUTE} from '@domain/time';
+import {useUid} from '@/entities/account/model/account';
+import {useNow} from '@/shared/clock/useNow';
+import {Badge} from '@/shared/ui/Badge';
+import {Card} from '@/shared/ui/Card';
+import {IconTile} from '@/shared/ui/IconTile';
+import {Text} from '@/shared/ui/Text';
+import {counted} from '@domain/words';
+import {useUnreadCount} from '../model/chat';
+import {useWithTakenSteps} from '../model/jobProgress';
+import {routeOf} from '../model/routeOf';
+import {paymentWords, statusWords} from '../model/words';
+import {RouteSummary} from './RouteSummary';
+import {SERVICE_ICONS} from './serviceIcons';
+
+/** The one card of every list. It opens its order; its children are further actions. */
+export function OrderCard({
+  order: stored,
+  children,
+}: PropsWithChildren<{order: Order}>): ReactNode {
+  const navigation = useNavigation();
+  const uid = useUid();
+  const now = useNow(MINUTE);
+  const order = useWithTakenSteps(stored);
+  const unread = useUnreadCount(order);
+  const side = sideOf(order, uid) ?? 'provider';
+  const status = statusWords(order, side, now);
+  const fellThrough = !order.open && order.status !== 'completed';
+
+  return (
+    <Card>
+      <Pressable
+        role="button"
+        onPress={() =>
+          navigation.navigate(routeOf(stored, uid), {orderId: order.id})
+        }
+        className="gap-3 active:opacity-60">
+        <View className="flex-row items-center gap-3">
+          <IconTile
+            icon={SERVICE_ICONS[order.service]}
+            tone={order.open ? 'brand' : 'info'}
+          />
+          <View className="flex-1">
+            <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+              <Text variant="strong" className="shrink">
+                {order.car?.name ?? SERVICE_NAMES[order.service]}
+              </Text>
+              <Text variant="heading" tone={fellThrough ? 'muted' : 'ink'}>
+                {formatRupees(order.total)}
+              </Text>
+            </View>
+            <View className="flex-row flex-wrap justify-between gap-x-2">
+              <Text variant="caption" className="shrink">
+                {formatMoment(order.scheduledAt ?? order.createdAt, now)}
+              </Text>
+              {side === 'provider' && !fellThrough && (
+                <Text variant="label" tone="success">
+                  You earn {formatRupees(providerShare(order.fareEstimate))}
+                </Text>
+              )}
+            </View>
+          </View>
+        </View>
+        {order.service === 'rental' ? (
+          <Text>
+            {order.pickup.label} · until{' '}
+            {formatMoment(order.returnAt ?? now, now)}
+          </Text>
+        ) : (
+          <RouteSummary pickup={order.pickup} dropoff={order.dropoff} />
+        )}
+        <View className="flex-row flex-wrap gap-2">
+          <Badge label={status.label} tone={status.tone} />
+          <Badge
+            icon={order.payMethod === 'cash' ? 'cash' : 'credit-card-outline'}
+            {...paymentWords(order, side)}
+          />
+          {unread > 0 && (
+            <Badge
+              icon="message-text"
+              tone="brand"
+              label={counted(unread, 'new message')}
+            />
+          )}
+        </View>
+      </Pressable>
+      {children}
+    </Card>
+  );
+}

@@ -1,0 +1,66 @@
+import type {ReactNode} from 'react';
+import {View} from 'react-native';
+import {formatRating} from '@domain/accounts/rating';
+import {formatPlate} from '@domain/input/plate';
+import type {Order} from '@domain/orders/order';
+import {CLASS_NAMES, type Vehicle} from '@domain/providers/vehicle';
+import {useUid} from '@/entities/account/model/account';
+import {VehicleArt} from '@/shared/ui/art/VehicleArt';
+import {Avatar} from '@/shared/ui/Avatar';
+import {Icon} from '@/shared/ui/Icon';
+import {Text} from '@/shared/ui/Text';
+import {useContacts} from '../model/contacts';
+import {isUnderWay} from '../model/stages';
+import {partyName, sideName} from '../model/words';
+import {CallButton} from './CallButton';
+import {ChatButton} from './ChatButton';
+
+function VehicleLine({vehicle}: {vehicle: Vehicle}): ReactNode {
+  return (
+    <View className="flex-row items-center gap-3 rounded-2xl bg-inset px-3 py-2">
+      <VehicleArt kind={vehicle.class} />
+      <View className="flex-1 items-end">
+        <Text variant="title">{formatPlate(vehicle.plate)}</Text>
+        <Text variant="caption" className="text-right">
+          {vehicle.model} · {CLASS_NAMES[vehicle.class]}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+/** The person on the other side of an order, and the ways to reach them while it lasts. */
+export function PersonCard({order}: {order: Order}): ReactNode {
+  const side = order.customerId === useUid() ? 'provider' : 'customer';
+  const reachable = isUnderWay(order);
+  const phone = useContacts(reachable ? order : null)?.[`${side}Phone`];
+  const person = order[side];
+  if (!person) {
+    return null;
+  }
+  const name = partyName(order, side);
+
+  return (
+    <View className="gap-3">
+      <View className="flex-row items-center gap-2">
+        <Avatar name={name} />
+        <View className="flex-1 pl-1">
+          <Text variant="strong" numberOfLines={2}>
+            {name}
+          </Text>
+          <View className="flex-row items-center gap-1">
+            <Icon name="star" size={16} tone="star" />
+            <Text variant="caption" numberOfLines={1} className="shrink">
+              {formatRating(person.rating)} · {sideName(order, side)}
+            </Text>
+          </View>
+        </View>
+        {reachable && <ChatButton order={order} />}
+        {!!phone && <CallButton name={name} phone={phone} />}
+      </View>
+      {side === 'provider' && order.vehicle && (
+        <VehicleLine vehicle={order.vehicle} />
+      )}
+    </View>
+  );
+}

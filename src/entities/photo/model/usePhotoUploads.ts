@@ -1,0 +1,113 @@
+import {useLayoutEffect, useRef, useState} from 'react';
+import {v4 as uuid} from 'uuid';
+import type {PhotoPurpose} from '@domain/photo';
+import {messageOf} from '@/shared/actions/failure';
+import {call} from '@/shared/firebase/call';
+import type {PhotoSource} from '@/shared/ports/camera';
+import {pickPhotos} from './pickPhotos';
+
+interface Options {
+  purpose: PhotoPurpose;
+  orderId?: string | null;
+  /** With 1, a new photo replaces the old. */
+  most: number;
+  /** The photos that the server has: the form's value. */
+  keys: readonly string[];
+  onChange: (keys: string[]) => void;
+}
+
+export interface Upload {
+  key: string;
+  dataUrl: string;
+  /** Null while it is on its way. */
+  error: string | null;
+}
+
+export interface PhotoUploads extends Pick<Options, 'keys'> {
+  /** Those that the server doesn't have yet. */
+  unsent: Upload[];
+  busy: boolean;
+  /** How many more may be picked. */
+  room: number;
+  /** What went wrong with the last pick. */
+  fault: string | null;
+  pick: (source: PhotoSource) => Promise<void>;
+  retry: (upload: Upload) => void;
+  remove: (key: string) => void;
+}
+
+export function usePhotoUploads({
+  purpose,
+  orderId = null,
+  most,
+  keys,
+  onChange,
+}: Options): PhotoUploads {
+  const [unsent, setUnsent] = useState<Upload[]>([]);
+  const [fault, setFault] = useState<string | null>(null);
+  const removed = useRef(new Set<string>());
+  // One at a time keeps the photos in order, and suits a weak network.
+  const queue = useRef(Promise.resolve());
+  const latest = useRef({keys, onChange});
+  useLayoutEffect(() => {
+    latest.current = {keys, onChange};
+  });
+
+  function setKeys(next: string[]): void {
+    latest.current.keys = next;
+    latest.current.onChange(next);
+  }
+
+  const drop = (key: string): void =>
+    setUnsent(all => all.filter(each => each.key !== key));
+
+  const setError = (key: string, error: string | null): void =>
+    setUnsent(all =>
+      all.map(each => (each.key === key ? {...each, error} : each)),
+    );
+
+  async function send({key, dataUrl}: Upload): Promise<void> {
+    const wanted = (): boolean => !removed.current.has(key);
+    if (wanted()) {
+      await call('uploadPhoto', {photoKey: key, purpose, orderId, dataUrl});
+    }
+    if (wanted()) {
+      setKeys([...latest.current.keys, key].slice(-most));
+      drop(key);
+    }
+  }
+
+  function enqueue(upload: Upload): void {
+    setError(upload.key, null);
+    queue.current = queue.current
+      .then(() => send(upload))
+      .catch(error => setError(upload.key, messageOf(error)));
+  }
+
+  const room = most - unsent.length - (most === 1 ? 0 : keys.length);
+
+  return {
+    keys,
+    unsent,
+    room,
+    fault,
+    busy: unsent.some(upload => upload.error === null),
+    retry: enqueue,
+    async pick(source) {
+      const picked = await pickPhotos(source, room);
+      const added = picked.photos.map(dataUrl => ({
+        key: uuid(),
+        dataUrl,
+        error: null,
+      }));
+      setFault(picked.fault);
+      setUnsent(all => [...all, ...added]);
+      added.forEach(enqueue);
+    },
+    remove(key) {
+      removed.current.add(key);
+      drop(key);
+      setKeys(keys.filter(each => each !== key));
+    },
+  };
+}

@@ -1,0 +1,44 @@
+import type {ReactNode} from 'react';
+import {Image, View} from 'react-native';
+import {IconButton} from '@/shared/ui/IconButton';
+import {Spinner} from '@/shared/ui/Spinner';
+import {Text} from '@/shared/ui/Text';
+import type {PhotoUploads, Upload} from '../model/usePhotoUploads';
+
+interface Props {
+  upload: Upload;
+  uploads: PhotoUploads;
+}
+
+export function UnsentPhoto({upload, uploads}: Props): ReactNode {
+  return (
+    <View className="flex-row items-center rounded-xl bg-inset p-2">
+      <Image
+        source={{uri: upload.dataUrl}}
+        className="mr-3 h-14 w-14 rounded-lg"
+      />
+      {upload.error ? (
+        <>
+          <Text role="alert" variant="label" tone="danger" className="flex-1">
+            {upload.error}
+          </Text>
+          <IconButton
+            icon="refresh"
+            label="Retry upload"
+            onPress={() => uploads.retry(upload)}
+          />
+        </>
+      ) : (
+        <View className="flex-1 flex-row items-center gap-2">
+          <Spinner />
+          <Text variant="label">Uploading…</Text>
+        </View>
+      )}
+      <IconButton
+        icon="close"
+        label="Cancel upload"
+        onPress={() => uploads.remove(upload.key)}
+      />
+    </View>
+  );
+}
