@@ -16,6 +16,7 @@ export type DrawerRoutes = {
 /** Flows, which push on a native stack above the drawer. */
 export type StackRoutes = {
   SignIn: undefined;
+  AccountLoading: undefined;
   ProfileSetup: undefined;
   Main: NavigatorScreenParams<DrawerRoutes> | undefined;
   Courier: undefined;

@@ -3,6 +3,7 @@ export const inks = {
   ink: 'text-ink',
   muted: 'text-muted',
   inverse: 'text-inverse',
+  neutral: 'text-neutral',
   info: 'text-info',
   brand: 'text-brand',
   success: 'text-success',
@@ -12,6 +13,7 @@ export const inks = {
 
 /** The pastel ground on which text of the same tone stays readable. */
 export const pastels = {
+  neutral: 'bg-neutral-soft',
   info: 'bg-info-soft',
   brand: 'bg-brand-soft',
   success: 'bg-success-soft',

@@ -10,6 +10,7 @@ import {
   weekOf,
   type Day,
 } from '@domain/time';
+import {serverNow} from '../clock/serverClock';
 import {CalendarDay} from './CalendarDay';
 import type {DayRange} from './dayRange';
 import {IconButton} from './IconButton';
@@ -39,7 +40,7 @@ export function Calendar({
   marked,
   onPick,
 }: Props): ReactNode {
-  const today = dayOf(Date.now());
+  const today = dayOf(serverNow());
   const [month, setMonth] = useState(() => {
     const wanted = instantOf(range?.start ?? selected[0] ?? today);
     return monthOf(dayOf(clamp(wanted, instantOf(min), instantOf(max))));

@@ -1,5 +1,6 @@
-import {useState, type ReactNode} from 'react';
+import type {ReactNode} from 'react';
 import {View} from 'react-native';
+import {useAction} from '../actions/useAction';
 import {Button} from './Button';
 import {Notice} from './Notice';
 import {Sheet, type SheetProps} from './Sheet';
@@ -25,36 +26,26 @@ export function ConfirmSheet({
   children,
   ...sheet
 }: Props): ReactNode {
-  const [working, setWorking] = useState(false);
-  const [failure, setFailure] = useState<string | null>(null);
+  const {run, busy, error, reset} = useAction(async () => {
+    await onConfirm();
+    onClose();
+  });
 
   function close(): void {
-    setFailure(null);
+    reset();
     onClose();
   }
 
-  async function confirm(): Promise<void> {
-    setWorking(true);
-    try {
-      await onConfirm();
-      close();
-    } catch (error) {
-      setFailure((error as Error).message);
-    } finally {
-      setWorking(false);
-    }
-  }
-
   return (
-    <Sheet {...sheet} tone={tone} locked={working} onClose={close}>
+    <Sheet {...sheet} tone={tone} locked={busy} onClose={close}>
       <Text tone="muted">{message}</Text>
       {children}
-      {!!failure && <Notice tone="danger" message={failure} />}
+      {!!error && <Notice tone="danger" message={error} />}
       <View className="flex-row flex-wrap gap-2">
         <Button
           variant="quiet"
           label={cancelLabel}
-          disabled={working}
+          disabled={busy}
           onPress={close}
           className="min-w-[40%] max-w-full grow"
         />
@@ -62,7 +53,7 @@ export function ConfirmSheet({
           variant={tone === 'success' ? 'go' : 'main'}
           label={confirmLabel}
           disabled={disabled}
-          onPress={confirm}
+          onPress={run}
           className="min-w-[40%] max-w-full grow"
         />
       </View>

@@ -6,6 +6,7 @@ import {
   type Day,
   type Instant,
 } from '@domain/time';
+import {serverNow} from '../clock/serverClock';
 import {Button} from './Button';
 import {Calendar} from './Calendar';
 import type {FieldProps} from './Field';
@@ -70,7 +71,7 @@ export function DateTimeField({
       <PickerField
         {...field}
         icon="calendar-clock-outline"
-        value={value ? formatMoment(value, Date.now()) : null}
+        value={value ? formatMoment(value, serverNow()) : null}
         placeholder="Choose a date and time"
         onPress={() => setOpen(true)}
       />

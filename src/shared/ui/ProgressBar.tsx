@@ -8,6 +8,7 @@ const bar = tva({
   base: 'h-full rounded-full',
   variants: {
     tone: {
+      neutral: 'bg-outline',
       info: 'bg-info',
       brand: 'bg-action',
       success: 'bg-go',

@@ -14,6 +14,7 @@ import type {IconName} from './Icon';
 import {IconButton} from './IconButton';
 import {IconTile} from './IconTile';
 import {Text} from './Text';
+import {useRelay} from './useRelay';
 import {useSheetModal} from './useSheetModal';
 
 const FULL_HEIGHT = ['100%'];
@@ -71,6 +72,31 @@ export function Sheet({
     ),
     [locked],
   );
+  const content = useRelay(
+    <View
+      role="dialog"
+      aria-modal
+      aria-label={title}
+      className="gap-4 px-4 pb-4 pt-1">
+      <View className="min-h-12 flex-row items-center gap-3">
+        {icon && <IconTile icon={icon} tone={tone} />}
+        <Text role="heading" variant="title" className="flex-1">
+          {title}
+        </Text>
+        {!locked && (
+          <IconButton
+            icon="close"
+            label="Close"
+            tone="muted"
+            className="-mr-2"
+            onPress={onClose}
+          />
+        )}
+      </View>
+      {children}
+    </View>,
+    open,
+  );
 
   return (
     <BottomSheetModal
@@ -90,28 +116,7 @@ export function Sheet({
       backgroundComponent={Ground}
       handleComponent={Handle}>
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        <View
-          role="dialog"
-          aria-modal
-          aria-label={title}
-          className="gap-4 px-4 pb-4 pt-1">
-          <View className="min-h-12 flex-row items-center gap-3">
-            {icon && <IconTile icon={icon} tone={tone} />}
-            <Text role="heading" variant="title" className="flex-1">
-              {title}
-            </Text>
-            {!locked && (
-              <IconButton
-                icon="close"
-                label="Close"
-                tone="muted"
-                className="-mr-2"
-                onPress={onClose}
-              />
-            )}
-          </View>
-          {children}
-        </View>
+        {content}
         <HomeBarSpace />
       </BottomSheetScrollView>
     </BottomSheetModal>

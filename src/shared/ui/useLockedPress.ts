@@ -1,4 +1,5 @@
 import {useRef, useState} from 'react';
+import {messageOf} from '../actions/failure';
 import {toast} from './toast';
 
 /**
@@ -23,7 +24,7 @@ export function useLockedPress(onPress?: () => unknown): {
     if (outcome instanceof Promise) {
       lock(true);
       outcome
-        .catch((error: Error) => toast(error.message))
+        .catch(error => toast(messageOf(error)))
         .finally(() => lock(false));
     }
   }

@@ -1,0 +1,3 @@
+import type {ScreenTable} from './table';
+
+export const bookingScreens: ScreenTable = {};

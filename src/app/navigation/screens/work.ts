@@ -1,0 +1,3 @@
+import type {ScreenTable} from './table';
+
+export const workScreens: ScreenTable = {};
