@@ -15,17 +15,14 @@ export function firstCell(pool: string, geohash: number): string {
   return `${pool}:${geohash.toString(16).padStart(HEX_DIGITS, '0')}`;
 }
 
-function spotOf(pool: string, {lat, lng}: Point): string {
-  const geohash = ngeohash.encode_int(lat, lng, GEOHASH_BITS);
-  return `${firstCell(pool, geohash)}:${lat},${lng}`;
-}
-
 /**
  * A provider's unique key in the search index. It holds the exact position, so
  * that a search can step over any number of providers who tie on one spot.
  */
 export function cellOf(pool: string, point: Point, userId: string): string {
-  return `${spotOf(pool, point)}:${userId}`;
+  const {lat, lng} = point;
+  const geohash = ngeohash.encode_int(lat, lng, GEOHASH_BITS);
+  return `${firstCell(pool, geohash)}:${lat},${lng}:${userId}`;
 }
 
 /** Sorts just after this key. */
@@ -33,7 +30,12 @@ export function afterCell(cell: string): string {
   return `${cell} `;
 }
 
-/** Sorts just after the keys of everyone at exactly this point. */
-export function afterSpot(pool: string, point: Point): string {
-  return `${spotOf(pool, point)};`;
+/** Sorts just after the keys of everyone at exactly this key's position. */
+export function afterSpot(cell: string): string {
+  return `${cell.split(':', 3).join(':')};`;
+}
+
+export function geohashOf(cell: string): number {
+  const start = cell.indexOf(':') + 1;
+  return parseInt(cell.slice(start, start + HEX_DIGITS), 16);
 }

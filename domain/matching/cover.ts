@@ -1,32 +1,34 @@
+import {sumBy} from 'es-toolkit';
 import type {Point} from '../places/geo';
 import type {CellRange} from './cell';
-import {canHalve, halvesOf, metresToBox, type Origin, type Tile} from './tile';
+import type {Pace} from './pace';
+import {
+  canHalve,
+  halvesOf,
+  metresToBox,
+  squareMetresOf,
+  type Origin,
+  type Tile,
+} from './tile';
 
-/** Firestore allows 30 disjunctions, and each one adds to a query's time. */
-const MAX_RANGES = 12;
+/** Firestore allows a query 30 disjunctions, and 100 filters and orders in all. */
+const MAX_RANGES = 24;
+/** The widest tile, as a share of the radius. */
 const COARSE = 0.7;
-const FINE = 1;
-const GRADE = 1;
-
-/** The circle that the next query should read. */
-export interface Circle {
-  radius: number;
-  /** How far the radius reaches past the ground already read. */
-  depth: number;
-  /** Where earlier pages filled up, so more providers probably stand. */
-  crowds: readonly Point[];
-}
+/** The widest tile beside a crowd, as a share of the step. */
+const FINE = 0.2;
 
 /** Halves the tiles that a circle touches: coarsely, but finely near crowds. */
 export function fitTiles(
   origin: Origin,
   tiles: readonly Tile[],
-  {radius, depth, crowds}: Circle,
+  radius: number,
+  {step, crowds}: Pace,
 ): Tile[] {
   const isTooWide = ({width, box}: Tile): boolean =>
     width > radius * COARSE ||
-    (width > depth * FINE &&
-      crowds.some(crowd => metresToBox(crowd, box) < width * GRADE));
+    (width > step * FINE &&
+      crowds.some(crowd => metresToBox(crowd, box) < width));
   const fitted: Tile[] = [];
   const fit = (tile: Tile): void => {
     if (tile.distance <= radius && canHalve(tile) && isTooWide(tile)) {
@@ -39,10 +41,10 @@ export function fitTiles(
   return fitted;
 }
 
-/** As many of the tiles' keys as one query can ask for, from the lowest. */
-export function rangesOf(tiles: readonly Tile[]): CellRange[] {
+/** The keys of the tiles within a radius, or the lowest that fit one query. */
+export function rangesOf(tiles: readonly Tile[], radius: number): CellRange[] {
   const ranges: CellRange[] = [];
-  for (const {from, to} of tiles) {
+  for (const {from, to} of tiles.filter(tile => tile.distance <= radius)) {
     const previous = ranges.at(-1);
     if (previous?.to === from) {
       previous.to = to;
@@ -64,4 +66,18 @@ export function unreadAfter(
       tile.distance <= radius && tile.from < end ? {...tile, from: end} : tile,
     )
     .filter(tile => tile.from < tile.to);
+}
+
+/** Metres between providers, judged by the ground it took to find `count`. */
+export function spacingOf(
+  ranges: readonly CellRange[],
+  last: Point & {cell: string},
+  count: number,
+): number {
+  const ground = sumBy(
+    ranges.filter(({from}) => from < last.cell),
+    ({from, to}) =>
+      squareMetresOf({from, to: to < last.cell ? to : last.cell}, last.lat),
+  );
+  return Math.sqrt(ground / count);
 }

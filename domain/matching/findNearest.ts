@@ -1,12 +1,8 @@
 import {metresBetween, type Point} from '../places/geo';
 import {afterCell, afterSpot, type CellRange} from './cell';
-import {fitTiles, rangesOf, unreadAfter} from './cover';
+import {fitTiles, rangesOf, spacingOf, unreadAfter} from './cover';
+import {FIRST_PACE, quicken, radiusOf, slow} from './pace';
 import {wholeWorld, type Origin} from './tile';
-
-const PAGE = 5;
-const FIRST_STEP = 1500;
-const GROW = 3;
-const SHRINK = 0.3;
 
 interface Search<T> extends Origin {
   metres: number;
@@ -20,26 +16,27 @@ export interface Nearest<T> {
   metres: number;
 }
 
-/** The nearest accepted provider within `metres`, reading nobody twice. */
+/**
+ * The nearest accepted provider within `metres`. It reads outwards in circles,
+ * nobody twice, and ends only when no unread tile could hold anyone nearer.
+ */
 export async function findNearest<T extends Point & {cell: string}>(
   search: Search<T>,
 ): Promise<Nearest<T> | null> {
-  const {pool, point, scan, accepts} = search;
-  const crowds: Point[] = [];
+  const {point, scan, accepts} = search;
   let nearest: Nearest<T> | null = null;
   let bound = search.metres;
-  let step = FIRST_STEP;
+  let pace = FIRST_PACE;
   let unread = wholeWorld(search);
 
   while (unread.length > 0) {
     const cleared = Math.min(...unread.map(tile => tile.distance));
-    const radius = Math.min(cleared + step, bound);
-    const depth = radius - cleared;
-    unread = fitTiles(search, unread, {radius, depth, crowds});
-    const ranges = rangesOf(unread.filter(tile => tile.distance <= radius));
+    const radius = radiusOf(pace, cleared, bound);
+    unread = fitTiles(search, unread, radius, pace);
+    const ranges = rangesOf(unread, radius);
     let end = ranges.at(-1)?.to;
     if (end) {
-      const page = await scan(ranges, PAGE);
+      const page = await scan(ranges, pace.limit);
       for (const found of page) {
         const metres = metresBetween(point, found);
         if (metres <= bound && accepts(found)) {
@@ -47,14 +44,15 @@ export async function findNearest<T extends Point & {cell: string}>(
           bound = metres;
         }
       }
-      const last = page[PAGE - 1];
-      if (last) {
-        crowds.push(last);
-        const away = metresBetween(point, last);
+      const cutOffAt = page[pace.limit - 1];
+      if (cutOffAt) {
+        const away = metresBetween(point, cutOffAt);
         const isBeaten = nearest ? away >= bound : away > bound;
-        end = isBeaten ? afterSpot(pool, last) : afterCell(last.cell);
+        end = isBeaten ? afterSpot(cutOffAt.cell) : afterCell(cutOffAt.cell);
+        pace = slow(pace, cutOffAt, spacingOf(ranges, cutOffAt, page.length));
+      } else {
+        pace = quicken(pace);
       }
-      step = Math.max(1, last ? depth * SHRINK : step * GROW);
       unread = unreadAfter(unread, radius, end);
     }
     unread = unread.filter(tile => tile.distance <= bound);

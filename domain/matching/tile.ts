@@ -2,7 +2,7 @@ import {clamp} from 'es-toolkit';
 import {degreesToRadians, wrapLongitude} from 'geofire-common';
 import ngeohash from 'ngeohash';
 import {metresBetween, type Point} from '../places/geo';
-import {firstCell, GEOHASH_BITS, type CellRange} from './cell';
+import {firstCell, GEOHASH_BITS, geohashOf, type CellRange} from './cell';
 
 /** Where a search starts, and among whom. */
 export interface Origin {
@@ -88,4 +88,11 @@ export function wholeWorld(origin: Origin): Tile[] {
     from: firstCell(origin.pool, 0),
     to: firstCell(origin.pool, 2 ** GEOHASH_BITS),
   });
+}
+
+/** The ground that a range of keys stands for, at about this latitude. */
+export function squareMetresOf({from, to}: CellRange, lat: number): number {
+  const share = (geohashOf(to) - geohashOf(from)) / 2 ** GEOHASH_BITS;
+  const squareDegree = METRES_PER_DEGREE ** 2 * Math.cos(degreesToRadians(lat));
+  return share * 360 * 180 * squareDegree;
 }
