@@ -1,0 +1,43 @@
+import {once} from 'es-toolkit';
+import {readRow, ROWS, type ListedPlace} from './gazetteer';
+import {metresBetween, type Point} from './geo';
+import {reachMetres} from './reach';
+import {townOf, type Town} from './towns';
+
+/** Wider than the largest city's reach. */
+const NEARBY_DEGREES = 0.5;
+
+const settlements = once(() =>
+  ROWS.map(readRow).filter(({kind}) => kind !== 'airport'),
+);
+
+/**
+ * The nearest town or locality. A point within a city's reach stays in that
+ * city, even when a village beyond its edge is closer than the city's centre.
+ */
+export function nearestSettlement(point: Point): ListedPlace {
+  const nearby = settlements().filter(
+    ({lat, lng}) =>
+      Math.abs(lat - point.lat) < NEARBY_DEGREES &&
+      Math.abs(lng - point.lng) < NEARBY_DEGREES,
+  );
+  const around = nearby
+    .filter(({kind}) => kind === 'town')
+    .filter(town => metresBetween(point, town) <= reachMetres(town.population))
+    .map(({name}) => name);
+  const within = nearby.filter(({town}) => around.includes(town));
+
+  const candidates =
+    [within, nearby].find(list => list.length > 0) ?? settlements();
+  return candidates.reduce((nearest, place) =>
+    metresBetween(point, place) < metresBetween(point, nearest)
+      ? place
+      : nearest,
+  );
+}
+
+/** The city or town of a point, never a suburb, with the distance to its centre. */
+export function nearestTown(point: Point): Town & {metres: number} {
+  const town = townOf(nearestSettlement(point));
+  return {...town, metres: metresBetween(point, town)};
+}

@@ -1,0 +1,110 @@
+import {memoize, uniqBy} from 'es-toolkit';
+import {TEXT_LIMITS} from '../limits';
+import {readRow, ROWS, STATES, type ListedPlace} from './gazetteer';
+import {foldName, slipsBetween} from './spelling';
+
+const MOST_RESULTS = 8;
+const NO_MATCH = -Infinity;
+
+/** Added to a place's size, where ten times the people is worth 1. */
+const WORTH = {
+  whole: 4,
+  start: 1,
+  laterWord: 0,
+  eachSlip: -1.5,
+  otherName: -1,
+  state: 2,
+};
+
+interface Match {
+  place: ListedPlace;
+  score: number;
+}
+
+/** Rows are indexed one initial at a time, so no key press pays for the whole list. */
+const withInitial = memoize((initial: string) => {
+  const startsAWord = new RegExp(`^(?:[^|]*[ ;(-])?${initial}`, 'i');
+  return ROWS.filter(row => startsAWord.test(row))
+    .map(readRow)
+    .map(place => ({place, name: foldName(place.name)}));
+});
+
+function worthOf(typed: string, name: string): number {
+  if (name === typed) return WORTH.whole;
+  if (name.startsWith(typed)) return WORTH.start;
+  if (name.includes(` ${typed}`)) return WORTH.laterWord;
+  return name[0] === typed[0]
+    ? slipsBetween(typed, name) * WORTH.eachSlip
+    : NO_MATCH;
+}
+
+const worthIfWhole = (typed: string, name: string): number =>
+  name === typed ? WORTH.whole : NO_MATCH;
+
+function byName(typed: string, worth = worthOf): Match[] {
+  const matches: Match[] = [];
+  for (const {place, name} of withInitial(typed.charAt(0))) {
+    let best = worth(typed, name);
+    for (const other of place.otherNames) {
+      best = Math.max(best, worth(typed, other) + WORTH.otherName);
+    }
+    if (best > NO_MATCH) {
+      matches.push({place, score: best + Math.log10(place.population)});
+    }
+  }
+  return matches;
+}
+
+/** "Aurangabad, Bihar" or "Powai Mumbai": the last words say where the first lie. */
+function byNameAndRegion(words: string[]): Match[] {
+  return words.slice(1, 4).flatMap((_, index) => {
+    const region = words.slice(index + 1).join(' ');
+    return byName(words.slice(0, index + 1).join(' '))
+      .filter(({place}) =>
+        [place.state, `${place.town} ${place.state}`].some(name =>
+          name.toLowerCase().startsWith(region),
+        ),
+      )
+      .map(({place, score}) => ({place, score: score + WORTH.state}));
+  });
+}
+
+/** "Goa": the state's largest places. */
+function byState(typed: string): Match[] {
+  const index = STATES.findIndex(state => state.toLowerCase() === typed);
+  if (index < 0) return [];
+  const inState = new RegExp(`^[^|]*\\|${index}\\|`);
+  return ROWS.filter(row => inState.test(row))
+    .slice(0, MOST_RESULTS)
+    .map(readRow)
+    .map(place => ({place, score: WORTH.state + Math.log10(place.population)}));
+}
+
+/** "12 MG Road, Pune 411001": the places that an address names in full. */
+function insideAddress(words: string[]): Match[] {
+  return words
+    .flatMap((word, index) => [word, words.slice(index, index + 2).join(' ')])
+    .filter(phrase => phrase.length > 3)
+    .flatMap(phrase => byName(phrase, worthIfWhole));
+}
+
+/** The bundled towns, localities and airports that the text may mean, best first. */
+export function searchPlaces(text: string): ListedPlace[] {
+  const typed = foldName(text.slice(0, TEXT_LIMITS.address)).replace(
+    /( india| \d{6})+$/,
+    '',
+  );
+  if (typed === '') return [];
+
+  const words = typed.split(' ');
+  const direct = [
+    ...byName(typed),
+    ...byNameAndRegion(words),
+    ...byState(typed),
+  ];
+  const matches = direct.length > 0 ? direct : insideAddress(words);
+  matches.sort((a, b) => b.score - a.score);
+  return uniqBy(matches, ({place}) => place.label)
+    .slice(0, MOST_RESULTS)
+    .map(({place}) => place);
+}
