@@ -1,13 +1,13 @@
 import type {Point} from '../places/geo';
 
 // These numbers trade reads against round trips. None can change the answer.
-const STEP_METRES = {first: 1300, least: 1};
-const LIMIT = {first: 4, likelyLast: 6, closingIn: 2};
-const GROWTH = 1.5;
+const STEP_METRES = {first: 1100, least: 1};
+const LIMIT = {first: 4, likelyLast: 5, closingIn: 2};
+const GROWTH = 1.6;
 /** A step stretches this far to save a query for the last sliver. */
 const STRETCH = 1.3;
-/** A circle with this radius, in spacings, usually holds a provider or two. */
-const SPACINGS = 0.65;
+/** A circle with this radius, in spacings, holds about one provider. */
+const SPACINGS = 0.55;
 
 /** How boldly the next query reads. */
 export interface Pace {
