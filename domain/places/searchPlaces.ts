@@ -2,6 +2,7 @@ import {memoize, uniqBy} from 'es-toolkit';
 import {TEXT_LIMITS} from '../limits';
 import {readRow, ROWS, STATES, type ListedPlace} from './gazetteer';
 import {foldName, slipsBetween} from './spelling';
+import {townOf, type Town} from './towns';
 
 const MOST_RESULTS = 8;
 const NO_MATCH = -Infinity;
@@ -29,24 +30,25 @@ const withInitial = memoize((initial: string) => {
     .map(place => ({place, name: foldName(place.name)}));
 });
 
-function worthOf(typed: string, name: string): number {
-  if (name === typed) return WORTH.whole;
-  if (name.startsWith(typed)) return WORTH.start;
-  if (name.includes(` ${typed}`)) return WORTH.laterWord;
-  return name[0] === typed[0]
-    ? slipsBetween(typed, name) * WORTH.eachSlip
-    : NO_MATCH;
-}
+/** How well typed text fits one name. */
+type Fit = (typed: string, name: string) => number;
 
-const worthIfWhole = (typed: string, name: string): number =>
-  name === typed ? WORTH.whole : NO_MATCH;
+const inFull: Fit = (typed, name) => (name === typed ? WORTH.whole : NO_MATCH);
 
-function byName(typed: string, worth = worthOf): Match[] {
+const asSpelt: Fit = (typed, name) => {
+  if (name.startsWith(typed)) return name === typed ? WORTH.whole : WORTH.start;
+  return name.includes(` ${typed}`) ? WORTH.laterWord : NO_MATCH;
+};
+
+const asMisspelt: Fit = (typed, name) =>
+  name[0] === typed[0] ? slipsBetween(typed, name) * WORTH.eachSlip : NO_MATCH;
+
+function byName(typed: string, fit: Fit): Match[] {
   const matches: Match[] = [];
   for (const {place, name} of withInitial(typed.charAt(0))) {
-    let best = worth(typed, name);
+    let best = fit(typed, name);
     for (const other of place.otherNames) {
-      best = Math.max(best, worth(typed, other) + WORTH.otherName);
+      best = Math.max(best, fit(typed, other) + WORTH.otherName);
     }
     if (best > NO_MATCH) {
       matches.push({place, score: best + Math.log10(place.population)});
@@ -56,10 +58,10 @@ function byName(typed: string, worth = worthOf): Match[] {
 }
 
 /** "Aurangabad, Bihar" or "Powai Mumbai": the last words say where the first lie. */
-function byNameAndRegion(words: string[]): Match[] {
+function byNameAndRegion(words: string[], fit: Fit): Match[] {
   return words.slice(1, 4).flatMap((_, index) => {
     const region = words.slice(index + 1).join(' ');
-    return byName(words.slice(0, index + 1).join(' '))
+    return byName(words.slice(0, index + 1).join(' '), fit)
       .filter(({place}) =>
         [place.state, `${place.town} ${place.state}`].some(name =>
           name.toLowerCase().startsWith(region),
@@ -85,7 +87,21 @@ function insideAddress(words: string[]): Match[] {
   return words
     .flatMap((word, index) => [word, words.slice(index, index + 2).join(' ')])
     .filter(phrase => phrase.length > 3)
-    .flatMap(phrase => byName(phrase, worthIfWhole));
+    .flatMap(phrase => byName(phrase, inFull));
+}
+
+/** Each looser reading is tried only when those before it find nothing. */
+function matchesOf(typed: string): Match[] {
+  const words = typed.split(' ');
+  const by = (fit: Fit): Match[] => [
+    ...byName(typed, fit),
+    ...byNameAndRegion(words, fit),
+  ];
+
+  const spelt = [...by(asSpelt), ...byState(typed)];
+  if (spelt.length > 0) return spelt;
+  const misspelt = by(asMisspelt);
+  return misspelt.length > 0 ? misspelt : insideAddress(words);
 }
 
 /** The bundled towns, localities and airports that the text may mean, best first. */
@@ -96,15 +112,16 @@ export function searchPlaces(text: string): ListedPlace[] {
   );
   if (typed === '') return [];
 
-  const words = typed.split(' ');
-  const direct = [
-    ...byName(typed),
-    ...byNameAndRegion(words),
-    ...byState(typed),
-  ];
-  const matches = direct.length > 0 ? direct : insideAddress(words);
+  const matches = matchesOf(typed);
   matches.sort((a, b) => b.score - a.score);
   return uniqBy(matches, ({place}) => place.label)
     .slice(0, MOST_RESULTS)
     .map(({place}) => place);
+}
+
+/** Towns alone, where a suburb stands for its city. With no text, the largest. */
+export function searchTowns(text: string): Town[] {
+  const places =
+    text === '' ? ROWS.slice(0, MOST_RESULTS).map(readRow) : searchPlaces(text);
+  return uniqBy(places.map(townOf), ({label}) => label);
 }

@@ -10,9 +10,11 @@ export const POPULATIONS: Record<string, number> = {
   'Kanayannur, Kerala': 10_000,
   'Kochi, Kerala': 2_100_000,
   'Mulugu, Telangana': 15_000,
+  'Manali, Himachal Pradesh': 35_000,
   'Noida, Uttar Pradesh': 900_000,
   'Nowrangapur, Odisha': 30_000,
   'Punasa, Madhya Pradesh': 10_000,
+  'Pune, Maharashtra': 6_000_000,
   'Shahuwadi, Maharashtra': 10_000,
   'Teni, Tamil Nadu': 94_000,
 };

@@ -1,0 +1,37 @@
+import {accepted, refused, type Parsed} from '../input/parsed';
+import {tidyFigures, tidyText} from '../input/text';
+import type {Whereabouts} from './describePoint';
+
+/** Leaves room in a label for the longest town's name. */
+const LONGEST = 70;
+
+const DOOR_OR_PERSON = [
+  /(?:#|\b(?:flat|apt|apartment|house|door|plot|room|villa|[hd]\.? ?no))[ .:-]*(?:no[ .:-]*)?[a-z]?-?\d/i,
+  /^(?:no\.? ?)?[a-z]?[\d/-]+[a-z]?(?:,| (?!f(?:ee|oo)?t\b)|$)/i,
+  /\b[cdsw]\/o\b|\bfloor\b/i,
+  /\d{5} ?\d{5}/,
+];
+
+/** A street or area, which anyone who is offered the job will read. It may be empty. */
+export function parseArea(text: string): Parsed<string> {
+  const area = tidyText(text);
+  if (area.length > LONGEST)
+    return refused(`Keep this to ${LONGEST} characters.`);
+  return DOOR_OR_PERSON.some(pattern => pattern.test(tidyFigures(area)))
+    ? refused(
+        'Put door numbers, names and phone numbers in the next field, which stays private.',
+      )
+    : accepted(area);
+}
+
+/** "MG Road, Bengaluru", or the point's own description when no area was typed. */
+export function labelFor(area: string, {label, town}: Whereabouts): string {
+  if (area === '') return label;
+  return area.toLowerCase().endsWith(town.toLowerCase())
+    ? area
+    : `${area}, ${town}`;
+}
+
+/** What was typed to make this label. */
+export const areaIn = (label: string, where: Whereabouts): string =>
+  label === where.label ? '' : label.replace(`, ${where.town}`, '');

@@ -1,0 +1,108 @@
+import type {ReactNode} from 'react';
+import {Pressable, View} from 'react-native';
+import type {AddressedPlace} from '@domain/places/place';
+import {Card} from '@/shared/ui/Card';
+import {Field} from '@/shared/ui/Field';
+import {Icon} from '@/shared/ui/Icon';
+import {IconButton} from '@/shared/ui/IconButton';
+import {Text} from '@/shared/ui/Text';
+import {usePlacePicker} from '../model/placePicker';
+import {fullAddress} from '../model/words';
+
+type End = 'pickup' | 'dropoff';
+type Ends = Record<End, AddressedPlace | null>;
+
+const LABELS = {pickup: 'Pick-up', dropoff: 'Drop-off'};
+const LOOKS = {
+  pickup: {
+    placeholder: 'Where from?',
+    icon: 'record-circle-outline',
+    tone: 'success',
+  },
+  dropoff: {placeholder: 'Where to?', icon: 'map-marker', tone: 'brand'},
+} as const;
+
+interface EndProps {
+  end: End;
+  label: string;
+  place: AddressedPlace | null;
+  error?: string | null;
+  onPress: () => void;
+}
+
+function RouteEnd({end, label, place, error, onPress}: EndProps): ReactNode {
+  const {placeholder, icon, tone} = LOOKS[end];
+  return (
+    <Field hideLabel label={label} error={error} className="py-2">
+      <Pressable
+        role="button"
+        aria-label={`${label}: ${place ? fullAddress(place) : placeholder}`}
+        onPress={onPress}
+        className="min-h-12 flex-row items-center gap-3 active:opacity-60">
+        <Icon name={icon} tone={tone} />
+        <View className="flex-1">
+          <Text variant="small" tone="muted">
+            {label}
+          </Text>
+          <Text
+            variant="strong"
+            tone={place ? 'ink' : 'muted'}
+            numberOfLines={2}>
+            {place?.label ?? placeholder}
+          </Text>
+          {!!place?.address && (
+            <Text variant="caption" numberOfLines={1}>
+              {place.address}
+            </Text>
+          )}
+        </View>
+      </Pressable>
+    </Field>
+  );
+}
+
+interface Props extends Partial<Ends> {
+  onChange: (ends: Ends) => void;
+  errors?: Partial<Record<End, string | null>>;
+  labels?: Record<End, string>;
+}
+
+/** Both ends of a trip in one card. */
+export function RouteFields({
+  pickup = null,
+  dropoff = null,
+  onChange,
+  errors,
+  labels = LABELS,
+}: Props): ReactNode {
+  const pick = usePlacePicker();
+  const ends = {pickup, dropoff};
+  const propsOf = (end: End): EndProps => ({
+    end,
+    label: labels[end],
+    place: ends[end],
+    error: errors?.[end],
+    onPress: () =>
+      pick(
+        {title: labels[end], current: ends[end], near: pickup ?? dropoff},
+        place => onChange({...ends, [end]: place}),
+      ),
+  });
+
+  return (
+    <Card variant="rows" className="flex-row items-center gap-2 pr-3">
+      <View className="flex-1">
+        <RouteEnd {...propsOf('pickup')} />
+        <View className="ml-9 h-px bg-line" />
+        <RouteEnd {...propsOf('dropoff')} />
+      </View>
+      <IconButton
+        variant="soft"
+        icon="swap-vertical"
+        label="Swap places"
+        disabled={!pickup && !dropoff}
+        onPress={() => onChange({pickup: dropoff, dropoff: pickup})}
+      />
+    </Card>
+  );
+}

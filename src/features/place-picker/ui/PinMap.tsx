@@ -1,0 +1,30 @@
+import type {ReactNode} from 'react';
+import {View} from 'react-native';
+import {ports} from '@/shared/ports/ports';
+import {useDark} from '@/shared/theme/appearance';
+import {IconButton} from '@/shared/ui/IconButton';
+import type {Pin} from '../model/usePin';
+
+export function PinMap({map, moving, moveHere}: Pin): ReactNode {
+  const {Map} = ports();
+  return (
+    <View className="-mb-7 flex-1 bg-inset">
+      <Map {...map} dark={useDark()} />
+      <View className="pointer-events-none absolute bottom-1/2 left-0 right-0 items-center">
+        <View className="h-8 w-8 items-center justify-center rounded-full border-2 border-inverse bg-action shadow-lg">
+          <View className="h-2.5 w-2.5 rounded-full bg-inverse" />
+        </View>
+        <View className="h-4 w-0.5 bg-ink" />
+        {moving && <View className="h-3" />}
+        <View className="-my-[3px] h-1.5 w-1.5 rounded-full bg-ink" />
+      </View>
+      <IconButton
+        variant="floating"
+        icon="crosshairs-gps"
+        label="Move the pin to my location"
+        className="absolute bottom-10 right-4"
+        onPress={moveHere}
+      />
+    </View>
+  );
+}
