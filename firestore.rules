@@ -133,7 +133,7 @@ service cloud.firestore {
         let job = order(ping.orderId);
         return isMe(job.providerId)
           && job.customerId == ping.customerId
-          && job.service != 'rental'
+          && job.kind != 'owner'
           && job.status in ['assigned', 'arrived', 'in_progress'];
       }
 
