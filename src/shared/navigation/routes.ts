@@ -1,6 +1,10 @@
 import type {NavigatorScreenParams} from '@react-navigation/native';
-import type {NativeStackScreenProps} from '@react-navigation/native-stack';
+import type {
+  createNativeStackNavigator,
+  NativeStackScreenProps,
+} from '@react-navigation/native-stack';
 import type {ProviderKind} from '@domain/providers/provider';
+import type {PlaceRoutes} from './placeRoutes';
 
 /** The drawer lists those of these that belong to the current role. */
 export type DrawerRoutes = {
@@ -14,7 +18,7 @@ export type DrawerRoutes = {
 };
 
 /** Flows, which push on a native stack above the drawer. */
-export type StackRoutes = {
+export type StackRoutes = PlaceRoutes & {
   SignIn: undefined;
   AccountLoading: undefined;
   ProfileSetup: undefined;
@@ -41,3 +45,11 @@ export type StackRoutes = {
 
 export type ScreenProps<Name extends keyof StackRoutes> =
   NativeStackScreenProps<StackRoutes, Name>;
+
+// This types `useNavigation()` everywhere.
+declare module '@react-navigation/core' {
+  // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- only an interface can be merged
+  interface RootNavigator extends ReturnType<
+    typeof createNativeStackNavigator<StackRoutes>
+  > {}
+}

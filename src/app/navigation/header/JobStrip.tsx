@@ -2,13 +2,12 @@ import {useNavigation} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import {Pressable} from 'react-native';
 import {useCurrentJob} from '@/entities/order/model/jobProgress';
-import type {ScreenProps} from '@/shared/navigation/routes';
 import {Icon} from '@/shared/ui/Icon';
 import {Text} from '@/shared/ui/Text';
 
 /** Keeps a job under way one tap off, on every screen and in every role. */
 export function JobStrip(): ReactNode {
-  const navigation = useNavigation<ScreenProps<'Main'>['navigation']>();
+  const navigation = useNavigation();
   const job = useCurrentJob();
   return (
     job && (
