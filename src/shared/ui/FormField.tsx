@@ -7,19 +7,23 @@ import {
 } from 'react-hook-form';
 import {TextField, type TextFieldProps} from './TextField';
 
-interface Props<Values extends FieldValues, Output> extends TextFieldProps {
-  control: Control<Values, unknown, Output>;
+interface Props<
+  Values extends FieldValues,
+  Context,
+  Output,
+> extends TextFieldProps {
+  control: Control<Values, Context, Output>;
   name: FieldPath<Values>;
 }
 
 /** A text field whose value, error and focus belong to a react-hook-form form. */
-export function FormField<Values extends FieldValues, Output = Values>({
+export function FormField<Values extends FieldValues, Context, Output>({
   control,
   name,
   error,
   onChangeText,
   ...props
-}: Props<Values, Output>): ReactNode {
+}: Props<Values, Context, Output>): ReactNode {
   const {field, fieldState} = useController({control, name});
   return (
     <TextField
