@@ -1,0 +1,57 @@
+import {useState} from 'react';
+import {useController, useWatch} from 'react-hook-form';
+import type {Input} from '@domain/contract/callables';
+import {applicationForm, needsVehicle} from '@domain/contract/forms';
+import type {ProviderKind} from '@domain/providers/provider';
+import {
+  usePhotoUploads,
+  type PhotoUploads,
+} from '@/entities/photo/model/usePhotoUploads';
+import {useSchemaForm, type SchemaForm} from '@/shared/actions/useSchemaForm';
+import {useOnline} from '@/shared/connectivity/connectivity';
+import {call} from '@/shared/firebase/call';
+import {clearDraft, openDraft, type Application} from './applicationDraft';
+
+export interface ApplicationState extends SchemaForm<
+  Application,
+  Input<'applyAsProvider'>
+> {
+  hasVehicle: boolean;
+  idPhoto: PhotoUploads;
+  idPhotoError: string | undefined;
+  canSubmit: boolean;
+}
+
+export function useApplication(
+  kind: ProviderKind,
+  onSent: () => void,
+): ApplicationState {
+  const [draft] = useState(() => openDraft(kind));
+  const online = useOnline();
+  const application = useSchemaForm({
+    schema: applicationForm,
+    draft,
+    async onSubmit(values) {
+      await call('applyAsProvider', values);
+      onSent();
+      clearDraft(kind);
+    },
+  });
+
+  const {control} = application.form;
+  const {field, fieldState} = useController({control, name: 'idPhotoKey'});
+  const idPhoto = usePhotoUploads({
+    purpose: 'id',
+    most: 1,
+    keys: field.value ? [field.value] : [],
+    onChange: ([key = null]) => field.onChange(key),
+  });
+
+  return {
+    ...application,
+    hasVehicle: needsVehicle(kind, useWatch({control, name: 'mode'})),
+    idPhoto,
+    idPhotoError: fieldState.error?.message,
+    canSubmit: online && !idPhoto.busy,
+  };
+}

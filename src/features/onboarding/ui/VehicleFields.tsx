@@ -1,0 +1,54 @@
+import type {ReactNode} from 'react';
+import {useController} from 'react-hook-form';
+import {CLASS_NAMES, VEHICLE_CLASSES} from '@domain/providers/vehicle';
+import {VehicleArt} from '@/shared/ui/art/VehicleArt';
+import {ChoiceCards} from '@/shared/ui/ChoiceCards';
+import {FormField} from '@/shared/ui/FormField';
+import {Section} from '@/shared/ui/Section';
+import type {ApplicationState} from '../model/useApplication';
+
+const CLASSES = VEHICLE_CLASSES.map(value => ({
+  value,
+  title: CLASS_NAMES[value],
+  picture: <VehicleArt kind={value} width={64} />,
+}));
+
+export function VehicleFields({
+  form,
+}: Pick<ApplicationState, 'form'>): ReactNode {
+  const {control} = form;
+  const {field, fieldState} = useController({control, name: 'vehicle.class'});
+  return (
+    <Section title="Your vehicle">
+      <ChoiceCards
+        hideLabel
+        label="Kind of vehicle"
+        options={CLASSES}
+        value={field.value}
+        onChange={field.onChange}
+        error={fieldState.error?.message}
+      />
+      <FormField
+        control={control}
+        name="vehicle.model"
+        label="Make and model"
+        placeholder={
+          field.value === 'bike'
+            ? 'Such as Honda Activa'
+            : 'Such as Maruti Dzire'
+        }
+        autoCapitalize="words"
+        enterKeyHint="next"
+        onSubmitEditing={() => form.setFocus('vehicle.plate')}
+      />
+      <FormField
+        control={control}
+        name="vehicle.plate"
+        label="Number plate"
+        placeholder="Such as KA 01 AB 1234"
+        autoCapitalize="characters"
+        autoCorrect={false}
+      />
+    </Section>
+  );
+}
