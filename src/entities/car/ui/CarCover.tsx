@@ -2,9 +2,10 @@ import {cn} from '@gluestack-ui/utils/nativewind-utils';
 import type {ReactNode} from 'react';
 import {Image, View} from 'react-native';
 import type {RentalCar} from '@domain/rentals/car';
+import {VehicleArt} from '@/shared/ui/art/VehicleArt';
 
 interface Props {
-  car: RentalCar;
+  car: Pick<RentalCar, 'cover' | 'category'>;
   className?: string;
 }
 
@@ -14,12 +15,21 @@ export function CarCover({
   className = 'h-16 w-24 rounded-xl',
 }: Props): ReactNode {
   return (
-    <View aria-hidden className={cn('overflow-hidden bg-inset', className)}>
-      <Image
-        source={{uri: car.cover}}
-        resizeMode="cover"
-        className="absolute h-full w-full"
-      />
+    <View
+      aria-hidden
+      className={cn(
+        'items-center justify-center overflow-hidden bg-inset',
+        className,
+      )}>
+      {car.cover ? (
+        <Image
+          source={{uri: car.cover}}
+          resizeMode="cover"
+          className="absolute h-full w-full"
+        />
+      ) : (
+        <VehicleArt kind={car.category} />
+      )}
     </View>
   );
 }

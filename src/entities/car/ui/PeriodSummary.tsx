@@ -1,0 +1,51 @@
+import type {ReactNode} from 'react';
+import {View} from 'react-native';
+import {daysCharged, type RentalPeriod} from '@domain/rentals/period';
+import {dayOf, formatDay, formatTime, type Instant} from '@domain/time';
+import {counted} from '@domain/words';
+import {Icon} from '@/shared/ui/Icon';
+import {Text} from '@/shared/ui/Text';
+
+const spoken = (at: Instant): string =>
+  `${formatDay(dayOf(at))}, ${formatTime(at)}`;
+
+/** "Tue, 1 Jun, 10:00 am to Thu, 3 Jun, 10:00 am, 2 days". */
+export const spokenPeriod = (period: RentalPeriod): string =>
+  `${spoken(period.scheduledAt)} to ${spoken(period.returnAt)}, ${counted(daysCharged(period), 'day')}`;
+
+interface EndProps {
+  name: string;
+  at: Instant;
+  align: 'text-left' | 'text-right';
+}
+
+function End({name, at, align}: EndProps): ReactNode {
+  return (
+    <View className="flex-1">
+      <Text variant="small" tone="muted" className={align}>
+        {name}
+      </Text>
+      <Text variant="strong" className={align}>
+        {formatDay(dayOf(at))}
+      </Text>
+      <Text variant="caption" className={align}>
+        {formatTime(at)}
+      </Text>
+    </View>
+  );
+}
+
+export function PeriodSummary({period}: {period: RentalPeriod}): ReactNode {
+  return (
+    <View className="w-full flex-row items-center gap-2">
+      <End name="Pick-up" at={period.scheduledAt} align="text-left" />
+      <View className="items-center">
+        <Icon name="arrow-right" size={20} />
+        <Text variant="small" tone="info">
+          {counted(daysCharged(period), 'day')}
+        </Text>
+      </View>
+      <End name="Return" at={period.returnAt} align="text-right" />
+    </View>
+  );
+}

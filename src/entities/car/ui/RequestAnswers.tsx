@@ -1,0 +1,67 @@
+import {useState, type ReactNode} from 'react';
+import {View} from 'react-native';
+import {areRivals, type Rental} from '@domain/rentals/rental';
+import {counted} from '@domain/words';
+import {partyName} from '@/entities/order/model/words';
+import {useOnline} from '@/shared/connectivity/connectivity';
+import {call} from '@/shared/firebase/call';
+import {Button} from '@/shared/ui/Button';
+import {ConfirmSheet} from '@/shared/ui/ConfirmSheet';
+import {Text} from '@/shared/ui/Text';
+import {toast} from '@/shared/ui/toast';
+import {useOwnersRentals} from '../model/useOwnersRentals';
+
+/** The owner's Decline and Approve. */
+export function RequestAnswers({request}: {request: Rental}): ReactNode {
+  const online = useOnline();
+  const [declining, setDeclining] = useState(false);
+  const {requests} = useOwnersRentals();
+  const rivals = requests.filter(other => areRivals(request, other)).length;
+  const renter = partyName(request, 'customer');
+
+  async function approve(): Promise<void> {
+    await call('approveRental', {orderId: request.id});
+    toast(`${renter}’s rental is approved.`);
+  }
+
+  async function decline(): Promise<void> {
+    await call('declineRental', {orderId: request.id});
+    toast(`${renter}’s request is declined.`);
+  }
+
+  return (
+    <>
+      {rivals > 0 && (
+        <Text variant="caption" tone="warning">
+          Approving declines {counted(rivals, 'other request')} for these dates.
+        </Text>
+      )}
+      <View className="flex-row gap-2">
+        <Button
+          variant="quiet"
+          label="Decline"
+          disabled={!online}
+          onPress={() => setDeclining(true)}
+          className="grow"
+        />
+        <Button
+          variant="go"
+          label="Approve"
+          disabled={!online}
+          onPress={approve}
+          className="grow-[2]"
+        />
+      </View>
+      <ConfirmSheet
+        open={declining}
+        onClose={() => setDeclining(false)}
+        icon="close-circle-outline"
+        title="Decline this request?"
+        message={`${renter} gets a full refund, and the dates stay free.`}
+        confirmLabel="Decline request"
+        disabled={!online}
+        onConfirm={decline}
+      />
+    </>
+  );
+}

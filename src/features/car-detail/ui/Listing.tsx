@@ -1,0 +1,64 @@
+import type {ReactNode} from 'react';
+import {View} from 'react-native';
+import {formatRating} from '@domain/accounts/rating';
+import {carName, type RentalCar} from '@domain/rentals/car';
+import {useWantedPeriod} from '@/entities/car/model/wantedPeriod';
+import {DailyRate} from '@/entities/car/ui/DailyRate';
+import {PeriodField} from '@/entities/car/ui/PeriodField';
+import {Avatar} from '@/shared/ui/Avatar';
+import {Badge} from '@/shared/ui/Badge';
+import {Card} from '@/shared/ui/Card';
+import {Row} from '@/shared/ui/Row';
+import {Screen} from '@/shared/ui/Screen';
+import {Section} from '@/shared/ui/Section';
+import {Text} from '@/shared/ui/Text';
+import {Availability} from './Availability';
+import {Gallery} from './Gallery';
+import {RequestBar} from './RequestBar';
+import {Specs} from './Specs';
+import {Terms} from './Terms';
+
+export function Listing({car}: {car: RentalCar}): ReactNode {
+  const wanted = useWantedPeriod(car);
+  return (
+    <Screen footer={<RequestBar car={car} {...wanted} />}>
+      <Gallery photoKeys={car.photoKeys} />
+      <View className="gap-1">
+        <Text role="heading" variant="figure">
+          {carName(car)}
+        </Text>
+        <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
+          <Text tone="muted" className="shrink">
+            {car.year} · {car.city}
+          </Text>
+          <DailyRate rate={car.dailyRate} />
+        </View>
+      </View>
+      <Specs car={car} />
+      <Section title="Your dates">
+        <PeriodField
+          {...wanted}
+          car={car}
+          hint="Tap to change. Each 24 hours begun counts as a day."
+        />
+      </Section>
+      <Card variant="rows">
+        <Row
+          leading={<Avatar name={car.owner.name} />}
+          title={car.owner.name}
+          subtitle="Owner"
+          trailing={
+            <Badge
+              icon="star"
+              tone="warning"
+              label={formatRating(car.owner.rating)}
+              className="self-center"
+            />
+          }
+        />
+      </Card>
+      <Availability car={car} period={wanted.period} />
+      <Terms />
+    </Screen>
+  );
+}

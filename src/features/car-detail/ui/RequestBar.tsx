@@ -1,0 +1,50 @@
+import type {ReactNode} from 'react';
+import {View} from 'react-native';
+import {formatRupees} from '@domain/money';
+import type {RentalCar} from '@domain/rentals/car';
+import {daysCharged, rentalTotal} from '@domain/rentals/period';
+import {counted} from '@domain/words';
+import type {WantedPeriod} from '@/entities/car/model/wantedPeriod';
+import {useOnline} from '@/shared/connectivity/connectivity';
+import {Button} from '@/shared/ui/Button';
+import {Notice} from '@/shared/ui/Notice';
+import {Text} from '@/shared/ui/Text';
+import {useRequest} from '../model/useRequest';
+
+export function RequestBar({
+  car,
+  period,
+  problem,
+}: WantedPeriod & {car: RentalCar}): ReactNode {
+  const online = useOnline();
+  const request = useRequest(car, period);
+  return (
+    <>
+      {!!request.error && <Notice tone="danger" message={request.error} />}
+      <View className="flex-row items-center gap-3">
+        <View className="flex-1">
+          {problem ? (
+            <Text variant="strong" tone="danger">
+              Choose other dates
+            </Text>
+          ) : (
+            <>
+              <Text variant="figure">
+                {formatRupees(rentalTotal(car, period))}
+              </Text>
+              <Text variant="caption">
+                for {counted(daysCharged(period), 'day')}
+              </Text>
+            </>
+          )}
+        </View>
+        <Button
+          label="Request"
+          disabled={!online || !!problem}
+          onPress={request.run}
+          className="min-w-[45%]"
+        />
+      </View>
+    </>
+  );
+}

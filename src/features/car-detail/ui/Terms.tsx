@@ -1,0 +1,39 @@
+import type {ReactNode} from 'react';
+import {TIMES} from '@domain/limits';
+import {HOUR} from '@domain/time';
+import {Card} from '@/shared/ui/Card';
+import {Divider} from '@/shared/ui/Divider';
+import {Row} from '@/shared/ui/Row';
+import {Section} from '@/shared/ui/Section';
+
+export function Terms(): ReactNode {
+  return (
+    <Section title="Good to know">
+      <Card variant="rows">
+        <Row
+          icon="timer-sand"
+          title={`An answer within ${TIMES.rentalRequest / HOUR} hours`}
+          subtitle="You pay now, and get it all back unless the owner approves."
+        />
+        <Divider />
+        <Row
+          icon="cash-refund"
+          title="Free to cancel until approved"
+          subtitle="After that, cancelling costs 10% of the rent."
+        />
+        <Divider />
+        <Row
+          icon="map-marker-outline"
+          title="Address once approved"
+          subtitle="You then see the plate and where to collect the car."
+        />
+        <Divider />
+        <Row
+          icon="camera-outline"
+          title="A record for both of you"
+          subtitle="Odometer, fuel and photos, at hand-over and at return."
+        />
+      </Card>
+    </Section>
+  );
+}

@@ -1,0 +1,60 @@
+import {useNavigation} from '@react-navigation/native';
+import {difference} from 'es-toolkit';
+import {useController} from 'react-hook-form';
+import {CALLABLES, type Input} from '@domain/contract/callables';
+import {carName} from '@domain/rentals/car';
+import {useCarPhotos, type CarPhotos} from '@/entities/car/model/useCarPhotos';
+import {useSchemaForm, type SchemaForm} from '@/shared/actions/useSchemaForm';
+import {call} from '@/shared/firebase/call';
+import {useDraftOf, type Draft} from '@/shared/storage/useDraftOf';
+import {toast} from '@/shared/ui/toast';
+import {
+  blankDraft,
+  carDrafts,
+  draftOf,
+  type CarDraft,
+  type SavedCar,
+} from './carDraft';
+import {faultsLine} from './labels';
+
+type CarForm = SchemaForm<CarDraft, Input<'saveCar'>>;
+export type CarControl = CarForm['form']['control'];
+
+interface CarEditor extends CarForm {
+  draft: Draft<CarDraft>;
+  photos: CarPhotos;
+}
+
+export function useCarEditor(saved?: SavedCar): CarEditor {
+  const navigation = useNavigation();
+  const draft = useDraftOf(carDrafts, saved?.car.id ?? 'new', () =>
+    saved ? draftOf(saved) : blankDraft(),
+  );
+  const editor = useSchemaForm({
+    schema: CALLABLES.saveCar,
+    draft: draft.store,
+    async onSubmit(car) {
+      // A date may have been rented since the draft blocked it. The calendar shows it so.
+      const rented = saved?.car.rentedDates ?? [];
+      const blockedDates = difference(car.blockedDates, rented);
+      await call('saveCar', {...car, blockedDates});
+      draft.forget();
+      toast(`${carName(car)} is saved.`);
+      if (navigation.isFocused()) {
+        navigation.goBack();
+      }
+    },
+  });
+  const {control, formState} = editor.form;
+  const {isSubmitted, errors} = formState;
+  const photos = useCarPhotos(useController({control, name: 'photoKeys'}), {
+    purpose: 'car',
+  });
+
+  return {
+    ...editor,
+    draft,
+    photos,
+    error: editor.error ?? (isSubmitted ? faultsLine(errors) : null),
+  };
+}

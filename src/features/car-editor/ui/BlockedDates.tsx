@@ -1,0 +1,53 @@
+import {difference, xor} from 'es-toolkit';
+import type {ReactNode} from 'react';
+import {View} from 'react-native';
+import {rentableDays} from '@domain/rentals/period';
+import type {Day} from '@domain/time';
+import {counted} from '@domain/words';
+import {serverNow} from '@/shared/clock/serverClock';
+import {Button} from '@/shared/ui/Button';
+import {Calendar} from '@/shared/ui/Calendar';
+import {Card} from '@/shared/ui/Card';
+import {Divider} from '@/shared/ui/Divider';
+import {Field} from '@/shared/ui/Field';
+import {Text} from '@/shared/ui/Text';
+import type {CarControl} from '../model/useCarEditor';
+import {useCarField} from '../model/useCarField';
+
+const HINT = 'Tap the dates on which you need the car yourself.';
+const RENTED_HINT = `${HINT} Those crossed out are rented.`;
+
+interface Props {
+  control: CarControl;
+  rented: Day[];
+}
+
+export function BlockedDates({control, rented}: Props): ReactNode {
+  const {value, onChange, ...field} = useCarField(control, 'blockedDates');
+  const bounds = rentableDays(serverNow());
+  const blocked = difference(value, rented).filter(day => day >= bounds.min);
+  return (
+    <Field {...field} hideLabel hint={rented.length > 0 ? RENTED_HINT : HINT}>
+      <Card className="gap-1 px-2 py-1">
+        <Calendar
+          {...bounds}
+          selected={blocked}
+          unavailable={rented}
+          onPick={day => onChange(xor(blocked, [day]).sort())}
+        />
+        <Divider />
+        <View className="flex-row items-center pl-2">
+          <Text variant="label" className="flex-1">
+            {counted(blocked.length, 'date')} blocked
+          </Text>
+          <Button
+            variant="link"
+            label="Unblock all"
+            disabled={blocked.length === 0}
+            onPress={() => onChange([])}
+          />
+        </View>
+      </Card>
+    </Field>
+  );
+}

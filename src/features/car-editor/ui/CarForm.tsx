@@ -1,0 +1,53 @@
+import type {ReactNode} from 'react';
+import {LIMITS} from '@domain/limits';
+import {SubmitBar} from '@/entities/car/ui/SubmitBar';
+import {PhotoField} from '@/entities/photo/ui/PhotoField';
+import {Screen} from '@/shared/ui/Screen';
+import {Section} from '@/shared/ui/Section';
+import type {SavedCar} from '../model/carDraft';
+import {LABELS} from '../model/labels';
+import {useCarEditor} from '../model/useCarEditor';
+import {BlockedDates} from './BlockedDates';
+import {CarFields} from './CarFields';
+import {PlaceFields} from './PlaceFields';
+import {RateField} from './RateField';
+import {RestoredDraft} from './RestoredDraft';
+
+export function CarForm({saved}: {saved?: SavedCar}): ReactNode {
+  const {form, draft, photos, submit, busy, error} = useCarEditor(saved);
+  const {control} = form;
+  return (
+    <Screen
+      footer={
+        <SubmitBar
+          label="Save"
+          uploads={photos.uploads}
+          error={error}
+          busy={busy}
+          onPress={submit}
+        />
+      }>
+      {draft.restored && <RestoredDraft onDiscard={draft.discard} />}
+      <Section title={LABELS.photoKeys}>
+        <PhotoField
+          {...photos}
+          label={LABELS.photoKeys}
+          hideLabel
+          hint={`Up to ${LIMITS.carPhotos}, in daylight, with the plate out of sight.`}
+        />
+      </Section>
+      <Section title="The car">
+        <CarFields control={control} />
+      </Section>
+      <Section title="Price">
+        <RateField control={control} savedRate={saved?.car.dailyRate} />
+      </Section>
+      <Section title="Where renters collect it">
+        <PlaceFields control={control} />
+      </Section>
+      <Section title={LABELS.blockedDates}>
+        <BlockedDates control={control} rented={saved?.car.rentedDates ?? []} />
+      </Section>
+    </Screen>
+  );
+}

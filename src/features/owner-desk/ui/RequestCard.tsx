@@ -1,0 +1,44 @@
+import type {ReactNode} from 'react';
+import {View} from 'react-native';
+import {formatRating} from '@domain/accounts/rating';
+import {formatRupees, providerShare} from '@domain/money';
+import type {Rental} from '@domain/rentals/rental';
+import {PeriodSummary} from '@/entities/car/ui/PeriodSummary';
+import {RentedCar} from '@/entities/car/ui/RentedCar';
+import {RequestAnswers} from '@/entities/car/ui/RequestAnswers';
+import {TimeLeft} from '@/entities/car/ui/TimeLeft';
+import {partyName} from '@/entities/order/model/words';
+import {Icon} from '@/shared/ui/Icon';
+import {Text} from '@/shared/ui/Text';
+import {RentalCard} from './RentalCard';
+
+export function RequestCard({rental}: {rental: Rental}): ReactNode {
+  return (
+    <RentalCard
+      rental={rental}
+      // A list reuses its rows, and an open question must not pass to another request.
+      actions={<RequestAnswers key={rental.id} request={rental} />}>
+      <RentedCar rental={rental}>
+        <View className="flex-row items-center gap-1">
+          <Text numberOfLines={2} className="shrink pr-1">
+            {partyName(rental, 'customer')}
+          </Text>
+          <Icon name="star" size={16} tone="star" />
+          <Text variant="label">{formatRating(rental.customer.rating)}</Text>
+        </View>
+      </RentedCar>
+      <View className="rounded-xl bg-inset px-3 py-2">
+        <PeriodSummary period={rental} />
+      </View>
+      <View className="flex-row flex-wrap items-center justify-between gap-2">
+        <Text variant="caption">
+          You earn{' '}
+          <Text variant="figure">
+            {formatRupees(providerShare(rental.fareEstimate))}
+          </Text>
+        </Text>
+        <TimeLeft request={rental} />
+      </View>
+    </RentalCard>
+  );
+}
