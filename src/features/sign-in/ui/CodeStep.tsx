@@ -1,5 +1,5 @@
 import {useEffect, type ReactNode} from 'react';
-import {BackHandler, View} from 'react-native';
+import {BackHandler, Platform, View} from 'react-native';
 import {formatPhone} from '@domain/input/phone';
 import {Button} from '@/shared/ui/Button';
 import {Screen} from '@/shared/ui/Screen';
