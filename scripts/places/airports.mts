@@ -27,7 +27,12 @@ export function readAirports(towns: Entry[]): Entry[] {
         name: row.name.replace(/ Airport.*/, ' Airport'),
         otherNames: [
           row.iata_code,
-          ...[row.iata_code, served.name, row.municipality.replace(/ \(.*/, '')]
+          ...[
+            row.iata_code,
+            served.name,
+            served.state,
+            row.municipality.replace(/ \(.*/, ''),
+          ]
             .filter(Boolean)
             .map(name => `${name} Airport`),
         ],
