@@ -1,9 +1,8 @@
 import type {Order} from '@domain/orders/order';
 import {nextSlot, startProblem} from '@domain/orders/scheduling';
-import {OUTSTATION_CLASSES} from '@domain/providers/vehicle';
 import type {Instant} from '@domain/time';
 import {serverNow} from '@/shared/clock/serverClock';
-import {readDoc} from '@/shared/firebase/listen';
+import {bookingOf} from './bookingOf';
 import {
   useCourierDraft,
   useOutstationDraft,
@@ -28,50 +27,23 @@ function timesAgain({service, scheduledAt, returnAt}: Order): {
 export async function draftFromOrder(
   order: Order,
 ): Promise<'Courier' | 'Taxi' | 'Outstation' | 'RentalBrowse'> {
-  if (order.service === 'rental') {
-    useRentalSearch.setState({
-      ...useRentalSearch.getInitialState(),
-      ...timesAgain(order),
-      city: order.pickup.label,
-    });
-    return 'RentalBrowse';
-  }
-  const contacts = await readDoc('orderContacts', order.id);
-  const trip = {
-    pickup: {...order.pickup, address: contacts?.pickupAddress ?? ''},
-    dropoff: order.dropoff && {
-      ...order.dropoff,
-      address: contacts?.dropoffAddress ?? '',
-    },
-    notes: order.notes,
-    wantsPin: order.pin !== null,
-  };
-  switch (order.service) {
-    case 'courier': {
-      const blank = useCourierDraft.getInitialState();
-      useCourierDraft.setState({
-        ...trip,
-        scheduledAt: null,
-        itemType: order.itemType ?? blank.itemType,
-        size: order.size ?? blank.size,
-        deliveryPref: order.deliveryPref,
-        recipient: contacts?.recipient ?? blank.recipient,
-      });
+  const booking = await bookingOf(order);
+  switch (booking.service) {
+    case 'courier':
+      useCourierDraft.setState({...booking, scheduledAt: null});
       return 'Courier';
-    }
     case 'taxi':
-      useTaxiDraft.setState({...trip, vehicleClass: order.vehicleClass});
+      useTaxiDraft.setState(booking);
       return 'Taxi';
     case 'outstation':
-      useOutstationDraft.setState({
-        ...trip,
-        ...timesAgain(order),
-        vehicleClass:
-          OUTSTATION_CLASSES.find(known => known === order.vehicleClass) ??
-          null,
-        roundTrip: order.returnAt !== null,
-        passengers: order.passengers ?? 1,
-      });
+      useOutstationDraft.setState({...booking, ...timesAgain(order)});
       return 'Outstation';
+    case 'rental':
+      useRentalSearch.setState({
+        ...useRentalSearch.getInitialState(),
+        ...timesAgain(order),
+        city: order.pickup.label,
+      });
+      return 'RentalBrowse';
   }
 }

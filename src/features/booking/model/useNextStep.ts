@@ -1,0 +1,68 @@
+import {useNavigation} from '@react-navigation/native';
+import {
+  timesAfterLapse,
+  type LaterTimes,
+  type Times,
+} from '@domain/orders/lapsedSlot';
+import type {Instant} from '@domain/time';
+import {useDraftOrder, type TripDraft} from '@/entities/order/model/drafts';
+import {offerNextSlot, type NextStep} from '@/entities/order/model/nextStep';
+import type {Quoting} from '@/entities/order/model/useQuote';
+import {useOnline} from '@/shared/connectivity/connectivity';
+
+interface Progress {
+  values: TripDraft & Times;
+  now: Instant;
+  quoting: Quoting;
+  change: (times: LaterTimes) => void;
+  confirm: () => unknown;
+  busy: boolean;
+  error: string | null;
+}
+
+/** Confirm, unless something stands in its way. */
+export function useNextStep({
+  values,
+  now,
+  quoting,
+  change,
+  confirm,
+  busy,
+  error,
+}: Progress): NextStep {
+  const navigation = useNavigation();
+  const online = useOnline();
+  const placed = useDraftOrder(values.service);
+  const later = timesAfterLapse(values, now);
+
+  // Confirming now would book the trip twice if that payment went through.
+  if (placed?.paymentState === 'charging') {
+    return {
+      notice: {
+        tone: 'warning',
+        message: 'Your payment for this booking may still go through.',
+      },
+      label: 'See payment',
+      onPress: () => navigation.navigate('Payment', {orderId: placed.id}),
+    };
+  }
+  if (later) {
+    return offerNextSlot(later, now, () => change(later));
+  }
+  if (quoting.status === 'failed') {
+    return {
+      notice: {tone: 'danger', message: 'The fare didn’t load.'},
+      label: 'Retry',
+      onPress: quoting.retry,
+    };
+  }
+  const {refusal} = quoting;
+  const message = error ?? (refusal?.field ? null : refusal?.message);
+  return {
+    notice: message ? {tone: 'danger', message} : undefined,
+    label: 'Confirm',
+    onPress: confirm,
+    busy: busy || quoting.status === 'loading',
+    disabled: !online,
+  };
+}

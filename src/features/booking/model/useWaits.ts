@@ -1,0 +1,27 @@
+import {useIsFocused} from '@react-navigation/native';
+import {useEffect} from 'react';
+import type {Reply} from '@domain/contract/callables';
+import type {Point} from '@domain/places/geo';
+import {MINUTE} from '@domain/time';
+import {call} from '@/shared/firebase/call';
+import {useReply} from '@/shared/firebase/useReply';
+
+export type Waits = Reply<'findNearby'>;
+
+/** How far off each class is. Booking never depends on it, so a failure just shows nothing. */
+export function useWaits(pickup: Point | null): Waits | undefined {
+  const focused = useIsFocused();
+  const spot = pickup && {lat: pickup.lat, lng: pickup.lng};
+  const {data, retry} = useReply(spot && JSON.stringify(spot), () =>
+    call('findNearby', spot as Point),
+  );
+
+  useEffect(() => {
+    if (focused) {
+      const timer = setInterval(retry, MINUTE);
+      return () => clearInterval(timer);
+    }
+  }, [focused, retry]);
+
+  return data;
+}

@@ -1,0 +1,82 @@
+import type {ReactNode} from 'react';
+import {
+  OUTSTATION_CLASSES,
+  type OutstationClass,
+} from '@domain/providers/vehicle';
+import {RouteFields} from '@/entities/place/ui/RouteFields';
+import {Card} from '@/shared/ui/Card';
+import {ChoiceCards} from '@/shared/ui/ChoiceCards';
+import {DateTimeField} from '@/shared/ui/DateTimeField';
+import {Screen} from '@/shared/ui/Screen';
+import {Section} from '@/shared/ui/Section';
+import {Segments} from '@/shared/ui/Segments';
+import {Stepper} from '@/shared/ui/Stepper';
+import {MOST_PASSENGERS, useOutstationForm} from '../model/useOutstationForm';
+import {ConfirmBar} from './ConfirmBar';
+import {OutstationEstimate} from './OutstationEstimate';
+import {RideExtras} from './RideExtras';
+import {vehicleChoice} from './vehicleChoice';
+
+const ENDS = {pickup: 'Origin', dropoff: 'Destination'};
+const KINDS = [
+  {value: false, label: 'One way'},
+  {value: true, label: 'Round trip'},
+];
+const BOOTS: Record<OutstationClass, string> = {
+  mini: 'Small boot',
+  sedan: 'Large boot',
+  suv: 'For groups',
+};
+
+export function OutstationScreen(): ReactNode {
+  const {values, change, quoting, price, scrollRef, ...form} =
+    useOutstationForm();
+  return (
+    <Screen
+      scrollRef={scrollRef}
+      footer={
+        <ConfirmBar
+          price={price}
+          summary={values.roundTrip ? 'There and back' : 'One-way fare'}
+          step={form.step}
+        />
+      }>
+      <RouteFields labels={ENDS} {...form.route} />
+      <Segments
+        label="Trip"
+        options={KINDS}
+        value={values.roundTrip}
+        onChange={roundTrip => change({roundTrip})}
+      />
+      <DateTimeField label="Start" {...form.start} />
+      {values.roundTrip && <DateTimeField label="Return" {...form.end} />}
+      <Section title="Who is going">
+        <Card variant="rows">
+          <Stepper
+            label="Passengers"
+            min={1}
+            max={MOST_PASSENGERS}
+            value={values.passengers}
+            onChange={passengers => change({passengers})}
+          />
+        </Card>
+        <ChoiceCards
+          hideLabel
+          label="Vehicle"
+          options={OUTSTATION_CLASSES.map(kind =>
+            vehicleChoice(kind, quoting, BOOTS[kind]),
+          )}
+          value={values.vehicleClass}
+          error={form.errorOf('passengers')}
+          onChange={vehicleClass => change({vehicleClass})}
+        />
+      </Section>
+      {quoting.quote && price && (
+        <OutstationEstimate trip={values} route={quoting.quote} price={price} />
+      )}
+      <Section title="For the driver">
+        <RideExtras control={form.control} pin={form.pin} />
+      </Section>
+    </Screen>
+  );
+}

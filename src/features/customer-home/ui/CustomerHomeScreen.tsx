@@ -1,0 +1,70 @@
+import type {ReactNode} from 'react';
+import {View} from 'react-native';
+import {OrderCard} from '@/entities/order/ui/OrderCard';
+import {Loaded} from '@/shared/firebase/Loaded';
+import {Button} from '@/shared/ui/Button';
+import {EmptyState} from '@/shared/ui/EmptyState';
+import {Screen} from '@/shared/ui/Screen';
+import {Section} from '@/shared/ui/Section';
+import {Text} from '@/shared/ui/Text';
+import {useCustomerHome} from '../model/useCustomerHome';
+import {ActiveOrderBanner} from './ActiveOrderBanner';
+import {ServiceTiles} from './ServiceTiles';
+
+export function CustomerHomeScreen(): ReactNode {
+  const {name, now, active, upcoming, recent, book, bookAgain, seeAll} =
+    useCustomerHome();
+  const hasOpenOrders = active.length + upcoming.length > 0;
+
+  return (
+    <Screen>
+      {active.map(order => (
+        <ActiveOrderBanner key={order.id} order={order} now={now} />
+      ))}
+      <View className="px-1">
+        <Text tone="muted" numberOfLines={1}>
+          Namaste, {name}
+        </Text>
+        <Text role="heading" variant="figure">
+          Where to today?
+        </Text>
+      </View>
+      <ServiceTiles onChoose={book} />
+      {upcoming.length > 0 && (
+        <Section title="Upcoming">
+          {upcoming.map(order => (
+            <OrderCard key={order.id} order={order} />
+          ))}
+        </Section>
+      )}
+      <Loaded live={recent}>
+        {orders =>
+          orders.length > 0 ? (
+            <Section
+              title="Recent orders"
+              action={{label: 'See all', onPress: seeAll}}>
+              {orders.map(order => (
+                <OrderCard key={order.id} order={order}>
+                  <Button
+                    variant="quiet"
+                    icon="repeat"
+                    label="Book again"
+                    onPress={() => bookAgain(order)}
+                  />
+                </OrderCard>
+              ))}
+            </Section>
+          ) : (
+            !hasOpenOrders && (
+              <EmptyState
+                icon="map-marker-path"
+                title="No orders yet"
+                message="Choose a service above. You see the price before you book."
+              />
+            )
+          )
+        }
+      </Loaded>
+    </Screen>
+  );
+}

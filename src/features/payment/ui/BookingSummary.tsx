@@ -1,0 +1,56 @@
+import {compact} from 'es-toolkit';
+import type {ReactNode} from 'react';
+import {View} from 'react-native';
+import {
+  ITEM_NAMES,
+  SERVICE_NAMES,
+  SIZE_NAMES,
+  type Order,
+} from '@domain/orders/order';
+import {CLASS_NAMES} from '@domain/providers/vehicle';
+import {formatMoment, type Instant} from '@domain/time';
+import {counted} from '@domain/words';
+import {RouteSummary} from '@/entities/order/ui/RouteSummary';
+import {ServiceArt} from '@/shared/ui/art/ServiceArt';
+import {FactRow} from '@/shared/ui/FactRow';
+import {Text} from '@/shared/ui/Text';
+
+const particularsOf = (order: Order): string =>
+  compact([
+    order.car?.name,
+    order.itemType && ITEM_NAMES[order.itemType],
+    order.size && SIZE_NAMES[order.size],
+    order.vehicleClass && CLASS_NAMES[order.vehicleClass],
+    order.passengers && counted(order.passengers, 'passenger'),
+    order.scheduledAt === null && 'Now',
+  ]).join(' · ');
+
+interface Props {
+  order: Order;
+  now: Instant;
+}
+
+export function BookingSummary({order, now}: Props): ReactNode {
+  return (
+    <>
+      <View className="flex-row items-center gap-3">
+        <View className="flex-1">
+          <Text role="heading" variant="title">
+            {SERVICE_NAMES[order.service]}
+          </Text>
+          <Text variant="caption">{particularsOf(order)}</Text>
+        </View>
+        <ServiceArt service={order.service} width={80} />
+      </View>
+      <RouteSummary pickup={order.pickup} dropoff={order.dropoff} />
+      {order.scheduledAt !== null && (
+        <View className="gap-2">
+          <FactRow label="Start" value={formatMoment(order.scheduledAt, now)} />
+          {order.returnAt !== null && (
+            <FactRow label="Return" value={formatMoment(order.returnAt, now)} />
+          )}
+        </View>
+      )}
+    </>
+  );
+}
