@@ -2,6 +2,7 @@ import {isEqual, noop} from 'es-toolkit';
 import {
   doc,
   getDoc,
+  getDocsFromServer,
   onSnapshot,
   type DocumentSnapshot,
   type QuerySnapshot,
@@ -107,3 +108,15 @@ export const readDoc = async <Name extends CollectionName>(
   id: string,
 ): Promise<Collections[Name] | null> =>
   contentOf<Name>(await answerTo(() => getDoc(doc(firebase().db, from, id))));
+
+/** All that a query finds, read `query.limit` items at a time. It throws as `call` does. */
+export async function readAll<Name extends CollectionName>(
+  query: Query<Name>,
+): Promise<Collections[Name][]> {
+  const {docs} = await answerTo(() =>
+    getDocsFromServer(toFirestoreQuery(query)),
+  );
+  const items = docs.map(fromStored) as Collections[Name][];
+  const after = items[query.limit - 1];
+  return after ? [...items, ...(await readAll({...query, after}))] : items;
+}

@@ -1,4 +1,5 @@
 import {useShallow} from 'zustand/react/shallow';
+import type {Slot} from '@domain/providers/hours';
 import {
   standingOf,
   WORKER_KINDS,
@@ -45,3 +46,9 @@ export const onlineKind = (state = useProfiles.getState()): WorkerKind | null =>
   WORKER_KINDS.find(kind => profileIn(state, kind)?.online) ?? null;
 
 export const useOnlineKind = (): WorkerKind | null => useProfiles(onlineKind);
+
+const NO_HOURS: Slot[] = [];
+
+/** The weekly hours as the server last copied them, so known with no network too. */
+export const hoursOf = ({profiles}: Profiles): Slot[] =>
+  profiles?.find(({kind}) => kind !== 'owner')?.hours ?? NO_HOURS;

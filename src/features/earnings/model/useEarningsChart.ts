@@ -1,0 +1,69 @@
+import {useState} from 'react';
+import {
+  barPeriods,
+  chartPeriod,
+  earnedIn,
+  type Earned,
+  type Grain,
+} from '@domain/ledger/earnings';
+import {statementCsv} from '@domain/ledger/statement';
+import {dayOf, formatDay, MINUTE, type Day} from '@domain/time';
+import {currentUid} from '@/entities/account/model/account';
+import {payoutsIn} from '@/entities/provider/api/ledger';
+import {useEarnings} from '@/entities/provider/model/useEarnings';
+import {useNow} from '@/shared/clock/useNow';
+import {readAll} from '@/shared/firebase/listen';
+import type {LoadStatus} from '@/shared/firebase/useLive';
+import {ports} from '@/shared/ports/ports';
+
+export interface EarningsChart {
+  grain: Grain;
+  setGrain: (grain: Grain) => void;
+  title: string;
+  today: Day;
+  status: LoadStatus;
+  retry: () => void;
+  total: Earned;
+  bars: Earned[];
+  isLatest: boolean;
+  /** Goes so many charts into the past. */
+  goBack: (charts: 1 | -1) => void;
+  shareStatement: () => Promise<void>;
+}
+
+const LATEST_TITLES: Record<Grain, string> = {
+  day: 'This week',
+  week: 'Last 6 weeks',
+};
+
+export function useEarningsChart(): EarningsChart {
+  const [{grain, back}, show] = useState({grain: 'day' as Grain, back: 0});
+  const today = dayOf(useNow(MINUTE));
+  const period = chartPeriod(grain, today, back);
+  const {first, last} = period;
+  const {data: weeks = [], status, retry} = useEarnings(period);
+
+  return {
+    grain,
+    today,
+    status,
+    retry,
+    title:
+      back === 0
+        ? LATEST_TITLES[grain]
+        : `${formatDay(first, 'D MMM')} – ${formatDay(last, 'D MMM YYYY')}`,
+    total: earnedIn(weeks, period),
+    bars: barPeriods(grain, period).map(bar => earnedIn(weeks, bar)),
+    isLatest: back === 0,
+    setGrain: next => show({grain: next, back: 0}),
+    goBack: charts => show({grain, back: back + charts}),
+    async shareStatement() {
+      const payouts = await readAll(payoutsIn(currentUid(), period));
+      await ports().handset.shareFile(
+        `chowk-earnings-${first}-to-${last}.csv`,
+        'text/csv',
+        statementCsv(payouts),
+      );
+    },
+  };
+}

@@ -1,0 +1,64 @@
+import type {ReactNode} from 'react';
+import {listProps} from '@/shared/firebase/usePages';
+import {EmptyState} from '@/shared/ui/EmptyState';
+import {PagedList} from '@/shared/ui/PagedList';
+import {Screen} from '@/shared/ui/Screen';
+import {Section} from '@/shared/ui/Section';
+import {Segments} from '@/shared/ui/Segments';
+import {useEarningsChart} from '../model/useEarningsChart';
+import {usePayouts} from '../model/usePayouts';
+import {BalanceCard} from './BalanceCard';
+import {ChartCard} from './ChartCard';
+import {PayoutCard} from './PayoutCard';
+
+const GRAINS = [
+  {value: 'day', label: 'By day'},
+  {value: 'week', label: 'By week'},
+] as const;
+
+const FILTERS = [
+  {value: null, label: 'All'},
+  {value: 'pending', label: 'Pending'},
+  {value: 'paid', label: 'Paid'},
+] as const;
+
+export function EarningsScreen(): ReactNode {
+  const chart = useEarningsChart();
+  const {balance, pages, filter, setFilter} = usePayouts();
+  return (
+    <Screen scroll={false}>
+      <PagedList
+        {...listProps(pages)}
+        keyOf={payout => payout.id}
+        renderItem={payout => <PayoutCard payout={payout} />}
+        header={
+          <>
+            <Segments
+              label="Totals"
+              options={GRAINS}
+              value={chart.grain}
+              onChange={chart.setGrain}
+            />
+            <ChartCard chart={chart} />
+            {balance && <BalanceCard {...balance} />}
+            <Section title="Payouts">
+              <Segments
+                label="Payouts to show"
+                options={FILTERS}
+                value={filter}
+                onChange={setFilter}
+              />
+            </Section>
+          </>
+        }
+        empty={
+          <EmptyState
+            icon="wallet-outline"
+            title={filter ? `No ${filter} payouts` : 'No payouts yet'}
+            message="Each order that you complete pays you 80% of its fare."
+          />
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,48 @@
+import type {JobStep} from '@domain/orders/jobSteps';
+import type {Order, OrderContacts} from '@domain/orders/order';
+import type {AddressedPlace} from '@domain/places/place';
+
+export interface Plan {
+  step: JobStep;
+  /** What to do now. */
+  task: string;
+  stop: AddressedPlace;
+}
+
+export const STEP_NAMES: Record<JobStep, string> = {
+  arrive: 'Arrived',
+  start: 'Picked up',
+  complete: 'Completed',
+  return: 'Returned',
+};
+
+/** The next step of a job, and where it is taken. */
+export function planOf(
+  job: Order,
+  contacts: OrderContacts | null,
+  returning: boolean,
+): Plan {
+  const parcel = job.service === 'courier';
+  const pickup = {...job.pickup, address: contacts?.pickupAddress ?? ''};
+  if (job.status === 'assigned') {
+    return {step: 'arrive', task: 'Go to the pick-up', stop: pickup};
+  }
+  if (job.status === 'arrived') {
+    return {
+      step: 'start',
+      task: parcel ? 'Collect the parcel' : 'Meet your rider',
+      stop: pickup,
+    };
+  }
+  if (returning) {
+    return {step: 'return', task: 'Take it back to the sender', stop: pickup};
+  }
+  return {
+    step: 'complete',
+    task: parcel ? 'Deliver the parcel' : 'Drive to the drop-off',
+    stop: {
+      ...(job.dropoff ?? job.pickup),
+      address: contacts?.dropoffAddress ?? '',
+    },
+  };
+}

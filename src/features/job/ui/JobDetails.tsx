@@ -1,0 +1,56 @@
+import type {ReactNode} from 'react';
+import {formatRupees, providerShare} from '@domain/money';
+import type {Order, OrderContacts} from '@domain/orders/order';
+import {CallButton} from '@/entities/order/ui/CallButton';
+import {JobFacts} from '@/entities/order/ui/JobFacts';
+import {PersonCard} from '@/entities/order/ui/PersonCard';
+import {RouteSummary} from '@/entities/order/ui/RouteSummary';
+import {Avatar} from '@/shared/ui/Avatar';
+import {Divider} from '@/shared/ui/Divider';
+import {FactRow} from '@/shared/ui/FactRow';
+import {Notice} from '@/shared/ui/Notice';
+import {Row} from '@/shared/ui/Row';
+import {CashToCollect} from './CashToCollect';
+
+interface Props {
+  job: Order;
+  contacts: OrderContacts | null;
+}
+
+export function JobDetails({job, contacts}: Props): ReactNode {
+  const recipient = contacts?.recipient;
+  return (
+    <>
+      <PersonCard order={job} />
+      {recipient && (
+        <Row
+          title={recipient.name}
+          subtitle="Recipient"
+          leading={<Avatar name={recipient.name} />}
+          trailing={<CallButton {...recipient} />}
+        />
+      )}
+      {!!job.notes && <Notice icon="note-text-outline" message={job.notes} />}
+      {job.pin === 'unchecked' && (
+        <Notice
+          tone="warning"
+          message="The PIN was not checked, as there was no network."
+        />
+      )}
+      <CashToCollect job={job} />
+      <JobFacts job={job} />
+      <Divider />
+      <RouteSummary
+        pickup={job.pickup}
+        dropoff={job.dropoff}
+        pickupAddress={contacts?.pickupAddress}
+        dropoffAddress={contacts?.dropoffAddress}
+      />
+      <FactRow
+        strong
+        label="You earn"
+        value={formatRupees(providerShare(job.fareEstimate))}
+      />
+    </>
+  );
+}

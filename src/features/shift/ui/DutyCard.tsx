@@ -1,0 +1,81 @@
+import type {ReactNode} from 'react';
+import {View} from 'react-native';
+import {formatRating} from '@domain/accounts/rating';
+import {formatPlate} from '@domain/input/plate';
+import {LIMITS} from '@domain/limits';
+import type {ProviderProfile} from '@domain/providers/provider';
+import {usePosition} from '@/entities/provider/model/position';
+import {useOnline} from '@/shared/connectivity/connectivity';
+import {ports} from '@/shared/ports/ports';
+import {useDark} from '@/shared/theme/appearance';
+import {ServiceArt} from '@/shared/ui/art/ServiceArt';
+import {Badge} from '@/shared/ui/Badge';
+import {Card} from '@/shared/ui/Card';
+import {Text} from '@/shared/ui/Text';
+
+function WhereIAm({profile}: {profile: ProviderProfile}): ReactNode {
+  const {Map} = ports();
+  const dark = useDark();
+  const fix = usePosition(position => position.fix);
+  const {lat, lng} = fix ?? {lat: profile.lastLat, lng: profile.lastLng};
+  return (
+    <View className="pointer-events-none absolute inset-0">
+      <Map
+        dark={dark}
+        frame={[{lat, lng}]}
+        pins={[{kind: 'me', label: 'You', lat, lng}]}
+      />
+    </View>
+  );
+}
+
+interface Props {
+  profile: ProviderProfile;
+  outsideHours: boolean;
+}
+
+export function DutyCard({profile, outsideHours}: Props): ReactNode {
+  const {online, kind, vehicle, rating} = profile;
+  const connected = useOnline();
+  const lost = usePosition(({fault}) => fault !== null);
+  const outlook =
+    outsideHours || lost || !connected
+      ? 'No offers can reach you at the moment.'
+      : `Looking for jobs within ${LIMITS.searchMetres / 1000} km. You can lock your phone.`;
+
+  return (
+    <Card variant="summary" className="grow gap-0 p-2">
+      <View className="min-h-36 grow items-center justify-center overflow-hidden rounded-2xl bg-inset">
+        {online ? (
+          <WhereIAm profile={profile} />
+        ) : (
+          <ServiceArt
+            service={kind === 'driver' ? 'taxi' : 'courier'}
+            width={190}
+          />
+        )}
+      </View>
+      <View className="gap-1 p-3">
+        <View className="flex-row items-center gap-2">
+          <View
+            className={`h-3 w-3 rounded-full ${online ? 'bg-go' : 'bg-outline'}`}
+          />
+          <Text role="heading" variant="title" className="flex-1">
+            {online ? 'You are online' : 'You are off duty'}
+          </Text>
+        </View>
+        <Text variant="caption">
+          {online
+            ? outlook
+            : 'Chowk doesn’t use your location while you are off duty.'}
+        </Text>
+        <View className="flex-row flex-wrap gap-2 pt-2">
+          <Badge icon="star" label={formatRating(rating)} />
+          {vehicle && (
+            <Badge label={`${vehicle.model} · ${formatPlate(vehicle.plate)}`} />
+          )}
+        </View>
+      </View>
+    </Card>
+  );
+}
