@@ -6,7 +6,7 @@ import {isOnline} from '../connectivity/connectivity';
 import {call} from '../firebase/call';
 import {write} from '../firebase/write';
 import {ports} from '../ports/ports';
-import {createOutbox, type OutboxState} from './createOutbox';
+import {createOutbox, type OutboxState, type Refused} from './createOutbox';
 import {isKind, type Batch} from './items';
 
 async function send(batch: Batch, attachment: string | null): Promise<unknown> {
@@ -50,3 +50,11 @@ export const outbox = createOutbox({
 
 export const useOutbox = <Part>(select: (state: OutboxState) => Part): Part =>
   useStore(outbox.store, useShallow(select));
+
+/** Tells of each refusal as it comes, and not of those that an earlier run kept. */
+export const whenRefused = (
+  listener: (refused: Refused) => void,
+): (() => void) =>
+  outbox.store.subscribe(({refused}, before) =>
+    refused.filter(({item}) => before.waiting.includes(item)).forEach(listener),
+  );

@@ -8,7 +8,7 @@ import type {Instant} from '@domain/time';
 import {useUid} from '@/entities/account/model/account';
 import {serverNow} from '@/shared/clock/serverClock';
 import type {Stop} from '@/shared/firebase/listen';
-import {outbox} from '@/shared/outbox/outbox';
+import {outbox, whenRefused} from '@/shared/outbox/outbox';
 import {keptStore} from '@/shared/storage/keptStore';
 import {useKeptContacts} from './contacts';
 import {useKnownOrders} from './knownOrders';
@@ -99,11 +99,8 @@ export async function takeStep(
 
 /** A job with a refused step falls back to what the server says of it. */
 export const undoRefusedSteps = (): Stop =>
-  outbox.store.subscribe(({refused}, before) => {
-    const undone = refused
-      .filter(({item}) => item.kind === 'step' && before.waiting.includes(item))
-      .map(({item}) => item.orderId);
-    if (undone.length > 0) {
-      useTakenSteps.setState(all => omit(all, undone), true);
+  whenRefused(({item}) => {
+    if (item.kind === 'step') {
+      useTakenSteps.setState(all => omit(all, [item.orderId]), true);
     }
   });

@@ -11,7 +11,7 @@ export function routeOf(order: Order, uid: string): OrderScreen {
   if (order.service === 'rental') {
     return 'Rental';
   }
-  if (order.customerId === uid) {
+  if (order.customerId === uid && order.status !== 'completed') {
     return 'Order';
   }
   return isJobOf(order, uid) ? 'Job' : 'Receipt';

@@ -91,7 +91,10 @@ function endingRow(order: Order, ending: Ending): Row {
       'The car is no longer available on these dates.',
     ],
   };
-  return rows[ending];
+  // The operator can close an order either way.
+  return ending === 'by_operator' && order.status === 'completed'
+    ? rows.done
+    : rows[ending];
 }
 
 function rentalRow({status}: Order): Row {
