@@ -1,4 +1,5 @@
 import type {Ports} from '@/shared/ports/ports';
+import {remote} from './remote';
 import {backend} from './standIns/backend';
 import {camera} from './standIns/camera';
 import {gps} from './standIns/gps';
@@ -7,14 +8,17 @@ import {SchematicMap} from './standIns/map/SchematicMap';
 import {network} from './standIns/network';
 import {phoneStorage} from './standIns/storage';
 
-export const createBrowserPorts = (): Ports => ({
-  backend,
-  storage: phoneStorage('storage'),
-  keychain: phoneStorage('keychain'),
-  network,
-  location: gps,
-  camera,
-  handset,
-  Map: SchematicMap,
-  notifier,
-});
+export function createBrowserPorts(): Ports {
+  window.remote = remote;
+  return {
+    backend,
+    storage: phoneStorage('storage'),
+    keychain: phoneStorage('keychain'),
+    network,
+    location: gps,
+    camera,
+    handset,
+    Map: SchematicMap,
+    notifier,
+  };
+}

@@ -16,9 +16,9 @@ import type {
  * each phone's signal and the operator. It lives in the process of `npm run dev`.
  */
 export interface Desk {
-  /** Answers once the whole stack is up. */
-  ready(): void;
   overview(): Overview;
+  /** A number that nobody else on this stack is given, so that tests keep apart. */
+  serial(of: 'area' | 'phone'): number;
 
   deliverSms(phone: string, text: string): void;
   /** Newest first. */

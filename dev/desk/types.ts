@@ -42,6 +42,7 @@ export interface LinkPorts {
 
 export interface Applicant extends Approval {
   profileId: string;
+  phone: string;
   name: string;
   kind: ProviderKind;
   vehicle: string | null;

@@ -1,9 +1,16 @@
 import {connectAuthEmulator} from 'firebase/auth';
 import {connectFirestoreEmulator} from 'firebase/firestore';
 import {connectFunctionsEmulator} from 'firebase/functions';
-import type {Backend} from '@/shared/ports/ports';
+import type {Backend, FirebaseServices} from '@/shared/ports/ports';
 import {FIREBASE_OPTIONS, HOST} from '../../emulators/addresses';
 import {thisPhone} from '../phoneAddress';
+
+let announceStart: (services: FirebaseServices) => void;
+
+/** Settles once the app has read what the phone kept, and turns to Firebase. */
+export const started = new Promise<FirebaseServices>(resolve => {
+  announceStart = resolve;
+});
 
 export const backend: Backend = {
   options: FIREBASE_OPTIONS,
@@ -14,5 +21,6 @@ export const backend: Backend = {
     });
     connectFirestoreEmulator(db, HOST, link.firestore);
     connectFunctionsEmulator(functions, HOST, link.functions);
+    announceStart({auth, db, functions});
   },
 };

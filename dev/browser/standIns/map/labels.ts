@@ -1,4 +1,6 @@
+import {once} from 'es-toolkit';
 import {bounds, type Bounds, type Map as LeafletMap} from 'leaflet';
+import {readRow, ROWS, type ListedPlace} from '@domain/places/gazetteer';
 import type {Point} from '@domain/places/geo';
 import {BENGALURU} from '../../../city/bengaluru';
 import type {MapPalette} from './palette';
@@ -9,16 +11,31 @@ interface Label extends Point {
   fromZoom: number;
 }
 
+const locality = (name: string, {lat, lng}: Point): Label => ({
+  lat,
+  lng,
+  text: name.toUpperCase(),
+  font: '11px Roboto-Medium, sans-serif',
+  fromZoom: 10,
+});
+
+const town = ({name, lat, lng, population}: ListedPlace): Label => ({
+  lat,
+  lng,
+  text: name,
+  font: `${population > 1_000_000 ? 15 : 12}px Roboto-Medium, sans-serif`,
+  fromZoom: Math.min(10, 19 - 2.5 * Math.log10(population)),
+});
+
 /** Where two would overlap, the earlier one is drawn. */
-const LABELS: Label[] = [
-  ...Object.entries(BENGALURU).map(([name, {lat, lng}]) => ({
-    lat,
-    lng,
-    text: name.toUpperCase(),
-    font: '11px Roboto-Medium, sans-serif',
-    fromZoom: 10.5,
-  })),
-];
+const labels = once((): Label[] => [
+  ...ROWS.map(readRow)
+    .filter(place => !(place.town === 'Bengaluru' && place.name in BENGALURU))
+    .map(place =>
+      place.kind === 'town' ? town(place) : locality(place.name, place),
+    ),
+  ...Object.entries(BENGALURU).map(([name, point]) => locality(name, point)),
+]);
 
 /** Keeps a name from under a marker that stands on the same spot. */
 const DROP = 26;
@@ -38,7 +55,7 @@ export function drawLabels(
   });
   const view = map.getBounds().pad(0.2);
   const taken: Bounds[] = [];
-  for (const {lat, lng, text, font, fromZoom} of LABELS) {
+  for (const {lat, lng, text, font, fromZoom} of labels()) {
     if (map.getZoom() < fromZoom || !view.contains([lat, lng])) {
       continue;
     }
