@@ -1,0 +1,31 @@
+import type {LaunchOptions} from '@playwright/test';
+import which from 'which';
+import {exitWith, SetupProblem} from '../../../dev/emulators/prerequisites';
+
+const NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'chrome'];
+
+function findChromium(): string {
+  const chosen = process.env.CHOWK_CHROMIUM;
+  return (
+    (chosen ? [chosen] : NAMES)
+      .map(name => which.sync(name, {nothrow: true}))
+      .find(Boolean) ??
+    exitWith(
+      new SetupProblem(
+        'Chromium is missing. Install it, or set CHOWK_CHROMIUM to the path of Chromium or Chrome.',
+      ),
+    )
+  );
+}
+
+export const launchOptions: LaunchOptions = {
+  executablePath: findChromium(),
+  args: [
+    '--disable-gpu',
+    '--disable-quic',
+    '--no-first-run',
+    '--disable-background-networking',
+    '--disable-component-update',
+    '--disable-sync',
+  ],
+};
