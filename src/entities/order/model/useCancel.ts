@@ -1,0 +1,53 @@
+import {useState} from 'react';
+import {formatRupees, type Paise} from '@domain/money';
+import {cancellationFee} from '@domain/orders/cancellation';
+import type {Order} from '@domain/orders/order';
+import {serverNow} from '@/shared/clock/serverClock';
+import {call} from '@/shared/firebase/call';
+import {useLatestPing} from './latestPing';
+import {PROVIDER_NOUNS} from './words';
+
+function termsOf(order: Order, fee: Paise): string {
+  const paid = order.paymentState === 'paid';
+  const refund = `Your ${formatRupees(order.total)} is refunded in full`;
+  if (fee === 0) {
+    return `Cancelling is free.${paid ? ` ${refund}.` : ''}`;
+  }
+  const why =
+    order.service === 'rental'
+      ? 'The owner has kept the car for you, so there is a fee.'
+      : `Your ${PROVIDER_NOUNS[order.kind]} has already set out, so there is a fee.`;
+  return paid
+    ? `${why} ${refund}, and the fee is charged on its own.`
+    : `${why} It is added to your next order.`;
+}
+
+interface Cancelling {
+  asking: boolean;
+  fee: Paise;
+  terms: string;
+  ask: () => void;
+  keep: () => void;
+  confirm: () => Promise<unknown>;
+}
+
+export function useCancel(order: Order): Cancelling {
+  const ping = useLatestPing(order);
+  const feeNow = (): Paise =>
+    cancellationFee(order, ping?.at ?? null, serverNow());
+  // The fee is fixed on asking, so that it can't rise under the customer's thumb.
+  const [{asking, fee}, setQuestion] = useState({asking: false, fee: 0});
+  const keep = (): void => setQuestion({asking: false, fee});
+  if (asking && feeNow() !== fee && order.open) {
+    keep();
+  }
+
+  return {
+    asking,
+    fee,
+    terms: termsOf(order, fee),
+    ask: () => setQuestion({asking: true, fee: feeNow()}),
+    keep,
+    confirm: () => call('cancelOrder', {orderId: order.id, fee}),
+  };
+}
