@@ -1,0 +1,43 @@
+import type {ReactNode} from 'react';
+import type {Order, OrderContacts} from '@domain/orders/order';
+import {RouteSummary} from '@/entities/order/ui/RouteSummary';
+import {Card} from '@/shared/ui/Card';
+import {Divider} from '@/shared/ui/Divider';
+import {FactRow} from '@/shared/ui/FactRow';
+import {Section} from '@/shared/ui/Section';
+import {factsOf} from '../model/facts';
+
+interface Props {
+  order: Order;
+  contacts: OrderContacts | null;
+}
+
+export function Details({order, contacts}: Props): ReactNode {
+  return (
+    <Section title="Details">
+      <Card className="gap-2">
+        {order.dropoff && (
+          <>
+            <RouteSummary
+              pickup={order.pickup}
+              dropoff={order.dropoff}
+              pickupAddress={contacts?.pickupAddress}
+              dropoffAddress={contacts?.dropoffAddress}
+            />
+            <Divider />
+          </>
+        )}
+        {factsOf(order).map(fact => (
+          <FactRow key={fact.label} {...fact} />
+        ))}
+        {contacts?.recipient && (
+          <FactRow label="Recipient" value={contacts.recipient.name} />
+        )}
+        {/* A note often holds a number or a gate code, so it goes when the contacts go. */}
+        {contacts && !!order.notes && (
+          <FactRow label="Note" value={order.notes} />
+        )}
+      </Card>
+    </Section>
+  );
+}

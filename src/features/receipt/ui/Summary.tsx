@@ -1,0 +1,40 @@
+import type {ReactNode} from 'react';
+import {View} from 'react-native';
+import {formatRupees} from '@domain/money';
+import {SERVICE_NAMES, type Order, type Side} from '@domain/orders/order';
+import {paymentWords, statusWords} from '@/entities/order/model/words';
+import {serverNow} from '@/shared/clock/serverClock';
+import {ServiceArt} from '@/shared/ui/art/ServiceArt';
+import {Badge} from '@/shared/ui/Badge';
+import {Card} from '@/shared/ui/Card';
+import {Text} from '@/shared/ui/Text';
+import {formatStamp} from '../model/facts';
+
+export function Summary({order, side}: {order: Order; side: Side}): ReactNode {
+  const {detail, ...status} = statusWords(order, side, serverNow());
+  const stands = order.open || order.status === 'completed';
+  return (
+    <Card variant="summary">
+      <View className="flex-row flex-wrap items-center justify-between gap-2">
+        <View className="shrink">
+          <Text variant="section">{SERVICE_NAMES[order.service]}</Text>
+          <Text
+            variant="hero"
+            tone={stands ? 'ink' : 'muted'}
+            className={stands ? '' : 'line-through'}>
+            {formatRupees(order.total)}
+          </Text>
+          <Text variant="caption">
+            {formatStamp(order.scheduledAt ?? order.createdAt)}
+          </Text>
+        </View>
+        <ServiceArt service={order.service} width={104} />
+      </View>
+      <View className="flex-row flex-wrap gap-2">
+        <Badge {...status} />
+        <Badge {...paymentWords(order, side)} />
+      </View>
+      {order.ending !== 'done' && <Text tone="muted">{detail}</Text>}
+    </Card>
+  );
+}

@@ -1,0 +1,59 @@
+import {useNavigation} from '@react-navigation/native';
+import {compact} from 'es-toolkit';
+import {useState} from 'react';
+import {useController} from 'react-hook-form';
+import {v4 as uuid} from 'uuid';
+import type {InferType} from 'yup';
+import {reportForm} from '@domain/contract/forms';
+import {draftAboutOrder} from '@/entities/order/model/draftAboutOrder';
+import {
+  usePhotoUploads,
+  type PhotoUploads,
+} from '@/entities/photo/model/usePhotoUploads';
+import {useSchemaForm, type SchemaForm} from '@/shared/actions/useSchemaForm';
+import {useOnline} from '@/shared/connectivity/connectivity';
+import {call} from '@/shared/firebase/call';
+import type {ScreenProps} from '@/shared/navigation/routes';
+import {toast} from '@/shared/ui/toast';
+
+type Values = InferType<typeof reportForm>;
+
+const BLANK: Values = {text: '', photoKey: null};
+const useDraft = draftAboutOrder('reportDraft', BLANK);
+
+interface Reporting extends SchemaForm<Values> {
+  photo: PhotoUploads;
+  ready: boolean;
+}
+
+export function useReport(orderId: string): Reporting {
+  const navigation = useNavigation<ScreenProps<'Report'>['navigation']>();
+  const online = useOnline();
+  const draft = useDraft(orderId);
+  const [reportId] = useState(() => uuid());
+  const report = useSchemaForm({
+    schema: reportForm,
+    draft,
+    async onSubmit(values) {
+      await call('reportProblem', {orderId, reportId, ...values});
+      draft.setState(BLANK);
+      toast('Your report is with Chowk support.');
+      if (navigation.isFocused()) {
+        navigation.popTo('Receipt', {orderId});
+      }
+    },
+  });
+  const {field} = useController({
+    control: report.form.control,
+    name: 'photoKey',
+  });
+  const photo = usePhotoUploads({
+    purpose: 'report',
+    orderId,
+    most: 1,
+    keys: compact([field.value]),
+    onChange: ([key = null]) => field.onChange(key),
+  });
+
+  return {...report, photo, ready: online && photo.unsent.length === 0};
+}
