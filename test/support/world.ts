@@ -7,6 +7,7 @@ import {instantOf} from '@domain/time';
 import {answer} from '../../functions/src/answer';
 import {drainDeadlines} from '../../functions/src/deadlines';
 import {TRIGGERS} from '../../functions/src/triggers';
+import {needingIndexes} from './indexes';
 import {createLedgerGateway} from './ledgerGateway';
 
 /** The real server on an empty project of the emulators, with a clock that stands still until told. */
@@ -23,7 +24,7 @@ export function createWorld(now = instantOf('2027-05-20', '10:00')) {
     db,
     gateway,
     server: {
-      db,
+      db: needingIndexes(db),
       auth: getAuth(app),
       payments: gateway,
       sms: {send: async (phone, text) => void texts.set(phone, text)},
@@ -64,10 +65,7 @@ export function createWorld(now = instantOf('2027-05-20', '10:00')) {
       return world.read(path);
     },
 
-    async close() {
-      await db.terminate();
-      await deleteApp(app);
-    },
+    close: () => deleteApp(app),
   };
   return world;
 }

@@ -2,6 +2,7 @@ import {round} from 'es-toolkit';
 import type {Reply} from '@domain/contract/callables';
 import {routeBetween} from '@domain/fares/route';
 import {VEHICLE_CLASSES} from '@domain/providers/vehicle';
+import {member} from '../accounts/member';
 import {atomically} from '../core/atomically';
 import {keepPace} from '../core/pace';
 import type {Handler} from '../core/server';
@@ -21,7 +22,11 @@ export const findNearby: Handler<'findNearby'> = async (
 ) => {
   const spot = {lat: round(lat, 2), lng: round(lng, 2)};
   const [rates] = await atomically(server, work =>
-    Promise.all([ratesInForce(work), keepPace(work, 'nearby', uid)]),
+    Promise.all([
+      ratesInForce(work),
+      keepPace(work, 'nearby', uid),
+      member(work, uid),
+    ]),
   );
   const waits = VEHICLE_CLASSES.map(async pool => {
     const nearest = await nearestProvider(server, pool, spot, [uid]);

@@ -1,5 +1,4 @@
 import {withTimeout} from 'es-toolkit';
-import * as logger from 'firebase-functions/logger';
 import {feeId, type Payment} from '@domain/ledger/ledger';
 import type {Paise} from '@domain/money';
 import type {Order, PaymentState} from '@domain/orders/order';
@@ -134,10 +133,7 @@ export function ask(work: Work, payment: Payment, onPaid?: OnPaid): void {
     const outcome = await withTimeout(
       () => put(work.server, asked),
       PATIENCE,
-    ).catch((): Outcome => {
-      logger.warn(`The gateway gave no answer for payments/${asked.id}.`);
-      return {status: 'unknown'};
-    });
+    ).catch((): Outcome => ({status: 'unknown'}));
     await atomically(
       work.server,
       next => record(next, asked, outcome, onPaid),

@@ -1,6 +1,7 @@
 import {intersection, uniq} from 'es-toolkit';
 import {Refusal} from '@domain/contract/refusal';
 import {LIMITS} from '@domain/limits';
+import {isCityLabel} from '@domain/places/towns';
 import {profileId} from '@domain/providers/provider';
 import type {RentalCar} from '@domain/rentals/car';
 import {dayOf, formatDay} from '@domain/time';
@@ -50,6 +51,9 @@ async function checkMayList(work: Work, uid: string): Promise<void> {
 
 export const saveCar = command<'saveCar'>(
   async (work, uid, {carId, plate, place, ...form}) => {
+    if (!isCityLabel(form.city)) {
+      throw new Refusal('invalid', 'Choose the city from the list.', 'city');
+    }
     const [before] = await Promise.all([
       ownCar(work, uid, carId),
       checkMayList(work, uid),
