@@ -1,4 +1,5 @@
 import type {Role} from '@domain/accounts/user';
+import {LIMITS} from '@domain/limits';
 import type {Order, Side} from '@domain/orders/order';
 import {LONGEST_LIST, type Query} from '@/shared/firebase/query';
 
@@ -39,4 +40,23 @@ export const latestPing = (
   ],
   orderBy: ['at', 'desc'],
   limit: 1,
+});
+
+export const messagesOf = ({id, providerId}: Order): Query<'messages'> => ({
+  from: 'messages',
+  where: [
+    ['orderId', '==', id],
+    ['providerId', '==', providerId],
+  ],
+  orderBy: ['at', 'desc'],
+  limit: LIMITS.messagesPerOrder,
+});
+
+export const ownReports = (orderId: string, uid: string): Query<'reports'> => ({
+  from: 'reports',
+  where: [
+    ['orderId', '==', orderId],
+    ['authorId', '==', uid],
+  ],
+  limit: LONGEST_LIST,
 });

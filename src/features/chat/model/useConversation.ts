@@ -3,10 +3,10 @@ import {useState} from 'react';
 import type {Order} from '@domain/orders/order';
 import type {Instant} from '@domain/time';
 import {useUid} from '@/entities/account/model/account';
+import {messagesOf} from '@/entities/order/api/queries';
 import {queueMessage, useQueuedMessages} from '@/entities/order/model/chat';
 import {useLiveQuery, type Live} from '@/shared/firebase/useLive';
 import {outbox, useOutbox} from '@/shared/outbox/outbox';
-import {messagesOf} from '../api/messages';
 
 interface Said {
   id: string;

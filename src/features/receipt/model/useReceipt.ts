@@ -4,13 +4,13 @@ import {useLayoutEffect} from 'react';
 import type {Order, OrderContacts, Side} from '@domain/orders/order';
 import type {Report} from '@domain/orders/report';
 import {useUid} from '@/entities/account/model/account';
+import {ownReports} from '@/entities/order/api/queries';
 import {useContacts} from '@/entities/order/model/contacts';
 import {draftFromOrder} from '@/entities/order/model/draftFromOrder';
 import {useWithTakenSteps} from '@/entities/order/model/jobProgress';
 import {useSide} from '@/entities/order/model/useSide';
 import {useLiveQuery} from '@/shared/firebase/useLive';
 import {ports} from '@/shared/ports/ports';
-import {ownReports} from '../api/reports';
 import {receiptText} from './receiptText';
 
 interface Receipt {

@@ -3,6 +3,7 @@ import type {Order} from '@domain/orders/order';
 import {LoadedOrder} from '@/entities/order/ui/LoadedOrder';
 import type {ScreenProps} from '@/shared/navigation/routes';
 import {Loading} from '@/shared/ui/Loading';
+import {useRememberTracking} from '../model/resumeTracking';
 import {useFinishAtRating} from '../model/useFinishAtRating';
 import {FellThrough} from './FellThrough';
 import {Tracking} from './Tracking';
@@ -23,6 +24,7 @@ function OrderState({order}: {order: Order}): ReactNode {
 }
 
 export function OrderScreen({route}: ScreenProps<'Order'>): ReactNode {
+  useRememberTracking(route.params.orderId);
   return (
     <LoadedOrder orderId={route.params.orderId}>
       {order => <OrderState order={order} />}
