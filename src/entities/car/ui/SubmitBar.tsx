@@ -1,5 +1,6 @@
 import type {ComponentProps, ReactNode} from 'react';
 import type {PhotoUploads} from '@/entities/photo/model/usePhotoUploads';
+import {LeaveQuestion} from '@/entities/photo/ui/LeaveQuestion';
 import {useOnline} from '@/shared/connectivity/connectivity';
 import {Button} from '@/shared/ui/Button';
 import {Notice} from '@/shared/ui/Notice';
@@ -30,6 +31,7 @@ export function SubmitBar({uploads, error, ...button}: Props): ReactNode {
         </>
       )}
       <Button {...button} disabled={!online || sent < all} />
+      <LeaveQuestion uploads={uploads} />
     </>
   );
 }

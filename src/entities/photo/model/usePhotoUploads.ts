@@ -1,3 +1,4 @@
+import {uniq} from 'es-toolkit';
 import {useLayoutEffect, useRef, useState} from 'react';
 import {v4 as uuid} from 'uuid';
 import type {PhotoPurpose} from '@domain/photo';
@@ -23,7 +24,7 @@ export interface Upload {
   error: string | null;
 }
 
-export interface PhotoUploads extends Pick<Options, 'keys'> {
+export interface PhotoUploads extends Pick<Options, 'keys' | 'most'> {
   /** Those that the server doesn't have yet. */
   unsent: Upload[];
   busy: boolean;
@@ -34,6 +35,7 @@ export interface PhotoUploads extends Pick<Options, 'keys'> {
   pick: (source: PhotoSource) => Promise<void>;
   retry: (upload: Upload) => void;
   remove: (key: string) => void;
+  putFirst: (key: string) => void;
 }
 
 export function usePhotoUploads({
@@ -88,6 +90,7 @@ export function usePhotoUploads({
 
   return {
     keys,
+    most,
     unsent,
     room,
     fault,
@@ -104,7 +107,9 @@ export function usePhotoUploads({
       setUnsent(all => [...all, ...added]);
       added.forEach(enqueue);
     },
+    putFirst: key => setKeys(uniq([key, ...keys])),
     remove(key) {
+      setFault(null);
       removed.current.add(key);
       drop(key);
       setKeys(keys.filter(each => each !== key));

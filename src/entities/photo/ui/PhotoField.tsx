@@ -1,39 +1,41 @@
 import type {ReactNode} from 'react';
-import {Pressable, View} from 'react-native';
+import {View} from 'react-native';
 import {Button} from '@/shared/ui/Button';
 import {Field, type FieldProps} from '@/shared/ui/Field';
-import {Icon} from '@/shared/ui/Icon';
 import type {PhotoUploads} from '../model/usePhotoUploads';
-import {StoredPhoto} from './StoredPhoto';
+import {SentPhoto} from './SentPhoto';
 import {UnsentPhoto} from './UnsentPhoto';
+
+interface Props extends FieldProps {
+  uploads: PhotoUploads;
+  /** The first photo is the cover, and any other can be made so. */
+  withCover?: boolean;
+}
 
 export function PhotoField({
   uploads,
+  withCover = false,
+  hint,
   error,
   ...field
-}: FieldProps & {uploads: PhotoUploads}): ReactNode {
-  const {keys, unsent, room, fault, pick, remove} = uploads;
+}: Props): ReactNode {
+  const {keys, most, unsent, room, fault, pick} = uploads;
+  const full = `You can add up to ${most} photos. Remove one to add another.`;
   return (
-    <Field {...field} error={fault ?? (uploads.busy ? null : error)}>
+    <Field
+      {...field}
+      hint={room === 0 && most > 1 ? full : hint}
+      error={fault ?? (uploads.busy ? null : error)}>
       {keys.length > 0 && (
-        <View className="flex-row flex-wrap gap-2 pb-1">
+        <View className="-mx-1 flex-row flex-wrap">
           {keys.map((key, index) => (
-            <View key={key}>
-              <StoredPhoto
-                photoKey={key}
-                label={`Photo ${index + 1}`}
-                className="h-24 w-24"
-              />
-              <Pressable
-                role="button"
-                aria-label={`Remove photo ${index + 1}`}
-                onPress={() => remove(key)}
-                className="absolute right-0 top-0 h-12 w-12 items-end p-1 active:opacity-60">
-                <View className="rounded-full bg-card p-1">
-                  <Icon name="close" size={16} tone="ink" />
-                </View>
-              </Pressable>
-            </View>
+            <SentPhoto
+              key={key}
+              photoKey={key}
+              number={index + 1}
+              uploads={uploads}
+              withCover={withCover}
+            />
           ))}
         </View>
       )}

@@ -33,7 +33,8 @@ export function CarForm({saved}: {saved?: SavedCar}): ReactNode {
           {...photos}
           label={LABELS.photoKeys}
           hideLabel
-          hint={`Up to ${LIMITS.carPhotos}, in daylight, with the plate out of sight.`}
+          withCover
+          hint={`Up to ${LIMITS.carPhotos}, with the plate out of sight. Star one to make it the cover.`}
         />
       </Section>
       <Section title="The car">
