@@ -17,7 +17,7 @@ const MANIFEST = {
 };
 
 /** Builds the server for the emulator, now and whenever its source changes. */
-export async function bundleFunctions(): Promise<Stop> {
+export async function bundleFunctions(entry = 'index.ts'): Promise<Stop> {
   const put = (name: string, text: string): Promise<void> =>
     writeFile(path.join(FUNCTIONS_DIR, name), text);
   await mkdir(FUNCTIONS_DIR, {recursive: true});
@@ -25,7 +25,7 @@ export async function bundleFunctions(): Promise<Stop> {
   await put('.secret.local', `SIGN_IN_SECRET=${SIGN_IN_SECRET}`);
   const builder = await context({
     absWorkingDir: __dirname,
-    entryPoints: ['index.ts', 'deadlineLoop.ts'],
+    entryPoints: {index: entry, deadlineLoop: 'deadlineLoop.ts'},
     outdir: FUNCTIONS_DIR,
     bundle: true,
     platform: 'node',
