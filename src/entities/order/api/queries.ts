@@ -60,3 +60,13 @@ export const ownReports = (orderId: string, uid: string): Query<'reports'> => ({
   ],
   limit: LONGEST_LIST,
 });
+
+export const endedOrders = (uid: string, limit: number): Query<'orders'> => ({
+  from: 'orders',
+  where: [
+    ['customerId', '==', uid],
+    ['open', '==', false],
+  ],
+  orderBy: ['createdAt', 'desc'],
+  limit,
+});

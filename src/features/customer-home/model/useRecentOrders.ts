@@ -1,9 +1,9 @@
 import {useEffect} from 'react';
 import type {Order} from '@domain/orders/order';
 import {useUid} from '@/entities/account/model/account';
+import {endedOrders} from '@/entities/order/api/queries';
 import {useLiveQuery, type Live} from '@/shared/firebase/useLive';
 import {keptStore} from '@/shared/storage/keptStore';
-import {endedOrders} from '@/entities/order/api/endedOrders';
 
 const SHOWN = 3;
 

@@ -1,6 +1,7 @@
 import type {ReactNode} from 'react';
 import {formatRupees} from '@domain/money';
 import type {Order} from '@domain/orders/order';
+import {CancelOrder} from '@/entities/order/ui/CancelOrder';
 import {FareBreakdown} from '@/entities/order/ui/FareBreakdown';
 import {Button} from '@/shared/ui/Button';
 import {Card} from '@/shared/ui/Card';
@@ -9,7 +10,6 @@ import {Notice} from '@/shared/ui/Notice';
 import {Screen} from '@/shared/ui/Screen';
 import {usePayment} from '../model/usePayment';
 import {BookingSummary} from './BookingSummary';
-import {DiscardOrder} from './DiscardOrder';
 import {MethodChoice} from './MethodChoice';
 
 export function Checkout({order}: {order: Order}): ReactNode {
@@ -42,7 +42,7 @@ export function Checkout({order}: {order: Order}): ReactNode {
         locked={undecided}
         onChange={chooseMethod}
       />
-      <DiscardOrder order={order} />
+      <CancelOrder order={order} />
     </Screen>
   );
 }
