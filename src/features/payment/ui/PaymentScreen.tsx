@@ -1,30 +1,23 @@
 import type {ReactNode} from 'react';
-import {useOrder} from '@/entities/order/model/useOrders';
-import {Loaded} from '@/shared/firebase/Loaded';
+import type {Order} from '@domain/orders/order';
+import {LoadedOrder} from '@/entities/order/ui/LoadedOrder';
 import type {ScreenProps} from '@/shared/navigation/routes';
-import {EmptyState} from '@/shared/ui/EmptyState';
 import {Loading} from '@/shared/ui/Loading';
-import {useLeaveWhenBooked} from '../model/useLeaveWhenBooked';
+import {useLeaveForOrder} from '../model/useLeaveForOrder';
 import {Checkout} from './Checkout';
 import {NeverBooked} from './NeverBooked';
 
-export function PaymentScreen({route}: ScreenProps<'Payment'>): ReactNode {
-  const live = useOrder(route.params.orderId);
-  useLeaveWhenBooked(live.data);
+function Booked({order}: {order: Order}): ReactNode {
+  useLeaveForOrder(order);
+  return <Loading />;
+}
 
+export function PaymentScreen({route}: ScreenProps<'Payment'>): ReactNode {
   return (
-    <Loaded
-      live={live}
-      missing={
-        <EmptyState
-          icon="file-question-outline"
-          title="Order not found"
-          message="Go back and confirm your booking again."
-        />
-      }>
+    <LoadedOrder orderId={route.params.orderId}>
       {order => {
         if (order.search) {
-          return <Loading />;
+          return <Booked order={order} />;
         }
         return order.open ? (
           <Checkout order={order} />
@@ -32,6 +25,6 @@ export function PaymentScreen({route}: ScreenProps<'Payment'>): ReactNode {
           <NeverBooked order={order} />
         );
       }}
-    </Loaded>
+    </LoadedOrder>
   );
 }
