@@ -1,0 +1,82 @@
+import {cp, mkdir, mkdtemp, rm, symlink, writeFile} from 'node:fs/promises';
+import {isBuiltin} from 'node:module';
+import {tmpdir} from 'node:os';
+import {dirname, join, resolve} from 'node:path';
+import {uniq} from 'es-toolkit';
+import {build} from 'esbuild';
+import project from '../package.json';
+import {run} from './run';
+import {refuseTooling} from './shipped';
+
+const FOLDER = 'build/functions';
+
+const VERSIONS: Record<string, string> = {
+  ...project.devDependencies,
+  ...project.dependencies,
+};
+
+const packageOf = (path: string) =>
+  path.split('/', path.startsWith('@') ? 2 : 1).join('/');
+
+function versionOf(name: string): string {
+  const version = VERSIONS[name];
+  if (!version) {
+    throw new Error(`The functions use ${name}, which package.json lacks.`);
+  }
+  return version;
+}
+
+/** Loads a copy in an empty folder that holds only those packages. */
+async function countFunctionsAlone(packages: string[]): Promise<number> {
+  const cwd = await mkdtemp(join(tmpdir(), 'chowk-functions-'));
+  try {
+    await cp(FOLDER, cwd, {recursive: true});
+    for (const name of packages) {
+      const link = join(cwd, 'node_modules', name);
+      await mkdir(dirname(link), {recursive: true});
+      await symlink(resolve('node_modules', name), link, 'junction');
+    }
+    const count = "String(Object.keys(require('./')).length)";
+    return Number(await run(process.execPath, ['--print', count], cwd));
+  } finally {
+    await rm(cwd, {recursive: true});
+  }
+}
+
+/** Makes the folder that Firebase deploys. */
+export async function bundleFunctions(): Promise<void> {
+  await rm(FOLDER, {recursive: true, force: true});
+  const {metafile} = await build({
+    entryPoints: ['functions/src/index.ts'],
+    outdir: FOLDER,
+    bundle: true,
+    packages: 'external',
+    platform: 'node',
+    target: 'node22',
+    metafile: true,
+  });
+  refuseTooling(FOLDER, Object.keys(metafile.inputs));
+
+  const packages = uniq(
+    Object.values(metafile.outputs)
+      .flatMap(output => output.imports)
+      .filter(({path}) => !isBuiltin(path))
+      .map(({path}) => packageOf(path)),
+  ).sort();
+  const manifest = {
+    name: 'chowk-functions',
+    version: project.version,
+    private: true,
+    main: 'index.js',
+    engines: {node: '22'},
+    dependencies: Object.fromEntries(
+      packages.map(name => [name, versionOf(name)]),
+    ),
+  };
+  await writeFile(`${FOLDER}/package.json`, JSON.stringify(manifest, null, 2));
+
+  const count = await countFunctionsAlone(packages);
+  console.log(
+    `${FOLDER}: ${count} functions load with only ${packages.join(', ')}.`,
+  );
+}

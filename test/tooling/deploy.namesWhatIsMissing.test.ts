@@ -1,0 +1,33 @@
+import {unmetNeeds} from '../../scripts/deployNeeds';
+
+const ready = {
+  project: 'demo-chowk',
+  vendors: {sms: {}, payments: {}},
+  findSecret: async () => {},
+};
+
+test('a fresh clone hears of all four needs at once, and Firebase is not asked', async () => {
+  const findSecret = jest.fn();
+
+  expect(await unmetNeeds({project: '', vendors: {}, findSecret})).toEqual([
+    expect.stringContaining('FIREBASE_PROJECT_ID'),
+    expect.stringContaining('SMS sender'),
+    expect.stringContaining('payment gateway'),
+    expect.stringContaining('SIGN_IN_SECRET'),
+  ]);
+  expect(findSecret).not.toHaveBeenCalled();
+});
+
+test("a secret that can't be found comes with the command to set it and Firebase's reason", async () => {
+  const findSecret = () => Promise.reject(new Error('Not logged in'));
+
+  expect(await unmetNeeds({...ready, findSecret})).toEqual([
+    expect.stringMatching(
+      /secrets:set SIGN_IN_SECRET --project demo-chowk.*Not logged in/s,
+    ),
+  ]);
+});
+
+test('a complete set-up needs nothing', async () => {
+  expect(await unmetNeeds(ready)).toEqual([]);
+});
