@@ -16,7 +16,7 @@ module.exports = {
   testTimeout: 60_000,
   projects: [
     inNode('unit', ['domain', 'client', 'tooling']),
-    '<rootDir>/test/screens/jest.config.js',
+    ...require('./test/screens/jest.config').projects,
     inNode('rules', ['rules']),
     inNode('functions', ['functions', 'simulation']),
   ],

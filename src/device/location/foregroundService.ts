@@ -1,44 +1,30 @@
-import {AppState} from 'react-native';
+import {noop} from 'es-toolkit';
 import BackgroundService from 'react-native-background-actions';
 import {requestNotifications} from 'react-native-permissions';
+import {palettes} from '@/shared/theme/palette';
 
-const untilStopped = () => new Promise<void>(() => {});
+const untilStopped = () => new Promise<void>(noop);
+
+async function start() {
+  await BackgroundService.start(untilStopped, {
+    taskName: 'location',
+    taskTitle: 'You are online',
+    taskDesc: 'Chowk uses your location until you go offline.',
+    taskIcon: {name: 'ic_notification', type: 'drawable'},
+    color: palettes.light.header,
+    foregroundServiceType: ['location'],
+  });
+  // The service runs whatever the answer. Its notice shows once posted again.
+  await requestNotifications();
+  await BackgroundService.updateNotification({});
+}
 
 /**
  * Keeps the GPS, timers and network going on Android while the phone is locked
  * or shows another app, until the returned function is called.
  */
 export function runForegroundService(): () => void {
-  let state: 'waiting' | 'started' | 'stopped' = 'waiting';
-
-  // Android lets only an app on screen start the service, so a start that comes
-  // too late or is refused waits for the user's return.
-  function start() {
-    if (state !== 'waiting' || AppState.currentState !== 'active') {
-      return;
-    }
-    state = 'started';
-    BackgroundService.start(untilStopped, {
-      taskName: 'location',
-      taskTitle: 'You are online',
-      taskDesc: 'Chowk uses your location until you go offline.',
-      taskIcon: {name: 'ic_notification', type: 'drawable'},
-      color: '#CC0033',
-      foregroundServiceType: ['location'],
-    }).catch(() => {
-      if (state === 'started') {
-        state = 'waiting';
-      }
-    });
-  }
-
-  const returns = AppState.addEventListener('change', start);
-  // The service runs whatever the answer; a refusal only hides its notice.
-  requestNotifications().then(start, start);
-
-  return () => {
-    state = 'stopped';
-    returns.remove();
-    void BackgroundService.stop();
-  };
+  // Should Android refuse the service, tracking still works on screen.
+  start().catch(noop);
+  return () => void BackgroundService.stop();
 }

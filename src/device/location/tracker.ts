@@ -1,5 +1,5 @@
 import {debounce} from 'es-toolkit';
-import {Platform} from 'react-native';
+import {AppState, Platform} from 'react-native';
 import type {Reading} from '@/shared/ports/location';
 import {runForegroundService} from './foregroundService';
 import {readGps, watchGps} from './gps';
@@ -24,16 +24,24 @@ const stopIfUnused = debounce(() => {
   }
 }, HAND_OVER_MS);
 
+function startIfOnScreen() {
+  if (AppState.currentState !== 'background') {
+    // On iOS the watch alone keeps the app running.
+    running ??= [
+      watchGps(reading => (latest = {reading, at: Date.now()})),
+      ...(Platform.OS === 'android' ? [runForegroundService()] : []),
+    ];
+  }
+}
+
 /** Tracks the phone, also in the background, until the returned function is called. */
 export function holdTracker(): () => void {
   users += 1;
-  // On iOS the watch alone keeps the app running.
-  running ??= [
-    watchGps(reading => (latest = {reading, at: Date.now()})),
-    ...(Platform.OS === 'android' ? [runForegroundService()] : []),
-  ];
+  const returns = AppState.addEventListener('change', startIfOnScreen);
+  startIfOnScreen();
   return () => {
     users -= 1;
+    returns.remove();
     stopIfUnused();
   };
 }
