@@ -5,6 +5,7 @@ import {foldName, slipsBetween} from './spelling';
 import {townOf, type Town} from './towns';
 
 const MOST_RESULTS = 8;
+const MOST_WORDS_IN_A_NAME = 6;
 const NO_MATCH = -Infinity;
 
 /** Added to a place's size, where ten times the people is worth 1. */
@@ -59,7 +60,7 @@ function byName(typed: string, fit: Fit): Match[] {
 
 /** "Aurangabad, Bihar" or "Powai Mumbai": the last words say where the first lie. */
 function byNameAndRegion(words: string[], fit: Fit): Match[] {
-  return words.slice(1, 4).flatMap((_, index) => {
+  return words.slice(1, MOST_WORDS_IN_A_NAME + 1).flatMap((_, index) => {
     const region = words.slice(index + 1).join(' ');
     return byName(words.slice(0, index + 1).join(' '), fit)
       .filter(({place}) =>

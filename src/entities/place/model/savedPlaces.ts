@@ -5,7 +5,7 @@ import {SLOTS} from '@domain/places/savedPlaces';
 import {useUid} from '@/entities/account/model/account';
 import {useLiveQuery, type Live} from '@/shared/firebase/useLive';
 import {keptStore} from '@/shared/storage/keptStore';
-import {savedPlacesOf} from '../api/savedPlaces';
+import {savedPlacesOf} from '../api/queries';
 
 const useLastKnown = keptStore<{places: SavedPlace[] | null}>(
   {name: 'savedPlaces', version: 1},
