@@ -1,4 +1,4 @@
-import list from './gazetteer.json';
+import list from './india.json';
 import type {Point} from './geo';
 
 export interface ListedPlace extends Point {

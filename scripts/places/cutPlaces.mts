@@ -35,7 +35,7 @@ function toRow(entry: Entry): string {
 }
 
 writeFileSync(
-  new URL('../../domain/places/gazetteer.json', import.meta.url),
+  new URL('../../domain/places/india.json', import.meta.url),
   `${JSON.stringify({states, rows: entries.map(toRow)}, null, 2)}\n`,
 );
 console.log(`Wrote ${entries.length} places.`);
