@@ -7,6 +7,7 @@ import {
 import {useMemo, type ReactNode} from 'react';
 import {KeyboardAvoidingView} from 'react-native';
 import {useDark, usePalette} from '@/shared/theme/appearance';
+import {useOpenSheets} from '@/shared/ui/useSheetModal';
 import {WhileSignedIn} from '../WhileSignedIn';
 import {RootStack} from './RootStack';
 import {useGate} from './useGate';
@@ -33,13 +34,18 @@ function useNavigationTheme(): Theme {
 
 export function Navigation(): ReactNode {
   const gate = useGate();
+  const covered = useOpenSheets(count => count > 0);
   return (
     <NavigationContainer
       theme={useNavigationTheme()}
       documentTitle={{enabled: false}}>
       <BottomSheetModalProvider>
         {/* Android draws edge to edge and so, like iOS, makes no room for the keyboard itself. */}
-        <KeyboardAvoidingView behavior="padding" className="flex-1 bg-page">
+        <KeyboardAvoidingView
+          accessibilityElementsHidden={covered}
+          importantForAccessibility={covered ? 'no-hide-descendants' : 'auto'}
+          behavior="padding"
+          className="flex-1 bg-page">
           <RootStack gate={gate} />
         </KeyboardAvoidingView>
         {gate === 'open' && <WhileSignedIn />}

@@ -11,7 +11,7 @@ interface Props extends Omit<SheetProps, 'tall' | 'locked'> {
   confirmLabel: string;
   cancelLabel?: string;
   disabled?: boolean;
-  /** The sheet closes once this succeeds, and shows the reason if it throws. */
+  /** The sheet closes after this, unless it gives false, or throws a reason to show. */
   onConfirm: () => unknown;
 }
 
@@ -27,8 +27,9 @@ export function ConfirmSheet({
   ...sheet
 }: Props): ReactNode {
   const {run, busy, error, reset} = useAction(async () => {
-    await onConfirm();
-    onClose();
+    if ((await onConfirm()) !== false) {
+      onClose();
+    }
   });
 
   function close(): void {

@@ -1,6 +1,18 @@
 import type {BottomSheetModal} from '@gorhom/bottom-sheet';
-import {useEffect, useEffectEvent, useRef, type RefObject} from 'react';
+import {NavigationContext} from '@react-navigation/native';
+import {
+  use,
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+  type RefObject,
+} from 'react';
 import {BackHandler, Keyboard, Platform} from 'react-native';
+import {create} from 'zustand';
+
+/** How many sheets are open, so that screen readers can skip what lies under them. */
+export const useOpenSheets = create(() => 0);
 
 interface Wanted {
   open: boolean;
@@ -8,45 +20,74 @@ interface Wanted {
   onClose: () => void;
 }
 
-/** Keeps the library's imperative modal in step with `open`, and with Android's back button. */
-export function useSheetModal({open, locked, onClose}: Wanted): {
-  ref: RefObject<BottomSheetModal | null>;
-  onDismiss: () => void;
-} {
-  const ref = useRef<BottomSheetModal>(null);
-  const shown = useRef(false);
-
-  useEffect(() => {
-    if (open) {
-      Keyboard.dismiss();
-      ref.current?.present();
-    } else if (shown.current) {
-      ref.current?.dismiss();
-    }
-    shown.current = open;
-  }, [open]);
-
-  const goBack = useEffectEvent(() => {
+/** Android's back button closes a sheet, and so does leaving its screen. */
+function useWhileOpen({open, locked, onClose}: Wanted): void {
+  const navigation = use(NavigationContext);
+  const leave = useEffectEvent(() => {
     if (!locked) {
       onClose();
     }
     return true;
   });
+
   useEffect(() => {
-    if (open && Platform.OS === 'android') {
-      const listener = BackHandler.addEventListener('hardwareBackPress', () =>
-        goBack(),
-      );
-      return () => listener.remove();
+    if (!open) {
+      return;
     }
-  }, [open]);
+    const back =
+      Platform.OS === 'android'
+        ? BackHandler.addEventListener('hardwareBackPress', () => leave())
+        : null;
+    const stopWatchingScreen = navigation?.addListener('blur', () => leave());
+    useOpenSheets.setState(count => count + 1);
+    return () => {
+      back?.remove();
+      stopWatchingScreen?.();
+      useOpenSheets.setState(count => count - 1);
+    };
+  }, [open, navigation]);
+}
 
-  function onDismiss(): void {
-    if (shown.current) {
-      shown.current = false;
-      onClose();
+/**
+ * Keeps the library's imperative modal in step with `open`. It waits for each
+ * slide to end: a modal that is dismissed before it has appeared never opens again.
+ */
+export function useSheetModal(wanted: Wanted): {
+  ref: RefObject<BottomSheetModal | null>;
+  onChange: (index: number) => void;
+  onDismiss: () => void;
+} {
+  const {open, onClose} = wanted;
+  const ref = useRef<BottomSheetModal>(null);
+  const asked = useRef<'present' | 'dismiss' | null>(null);
+  const [up, setUp] = useState(false);
+  useWhileOpen(wanted);
+
+  useEffect(() => {
+    if (open && !asked.current) {
+      asked.current = 'present';
+      Keyboard.dismiss();
+      ref.current?.present();
+    } else if (!open && up && asked.current === 'present') {
+      asked.current = 'dismiss';
+      ref.current?.dismiss();
     }
-  }
+  }, [open, up]);
 
-  return {ref, onDismiss};
+  return {
+    ref,
+    onChange(index) {
+      if (index >= 0) {
+        setUp(true);
+      }
+    },
+    onDismiss() {
+      const byUser = asked.current === 'present';
+      asked.current = null;
+      setUp(false);
+      if (byUser && open) {
+        onClose();
+      }
+    },
+  };
 }

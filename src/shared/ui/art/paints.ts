@@ -6,7 +6,7 @@ export const paints = {
   teal: '#22A08A',
   silver: '#B9C6D2',
   glass: '#22384B',
-  tyre: '#2F3C48',
+  tyre: '#3A4856',
   hub: '#E4EBF1',
   lamp: '#FFF1BF',
   tailLamp: '#8F0024',
