@@ -1,5 +1,4 @@
 import {
-  BottomSheetBackdrop,
   BottomSheetModal,
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
@@ -13,6 +12,7 @@ import {HomeBarSpace} from './HomeBarSpace';
 import type {IconName} from './Icon';
 import {IconButton} from './IconButton';
 import {IconTile} from './IconTile';
+import {SheetScrim} from './SheetScrim';
 import {Text} from './Text';
 import {useRelay} from './useRelay';
 import {useSheetModal} from './useSheetModal';
@@ -62,13 +62,7 @@ export function Sheet({
   const modal = useSheetModal({open, locked, onClose});
   const backdrop = useCallback(
     (props: BottomSheetBackdropProps) => (
-      <BottomSheetBackdrop
-        {...props}
-        accessible={false}
-        appearsOnIndex={0}
-        disappearsOnIndex={-1}
-        pressBehavior={locked ? 'none' : 'close'}
-      />
+      <SheetScrim {...props} locked={locked} />
     ),
     [locked],
   );
@@ -111,6 +105,7 @@ export function Sheet({
       snapPoints={tall ? FULL_HEIGHT : undefined}
       enableDynamicSizing={!tall}
       enablePanDownToClose={!locked}
+      overDragResistanceFactor={0}
       keyboardBlurBehavior="restore"
       backdropComponent={backdrop}
       backgroundComponent={Ground}
