@@ -1,5 +1,12 @@
 import {expect, type Page} from '@playwright/test';
-import {formatDay, type Day} from '@domain/time';
+import {
+  dayOf,
+  formatDay,
+  formatTime,
+  HOUR,
+  instantOf,
+  type Instant,
+} from '@domain/time';
 import type {Person} from '../../../dev/city/people';
 import type {Area} from './area';
 import {pickPlace} from './places';
@@ -21,8 +28,12 @@ export const ordersPlacedBy = ({uid}: Person) =>
 /** 150.0 km from the town by road, at the starting rates. */
 export const farAway = (area: Area) => area.place('Hill Fort', 122_951);
 
-/** Picks ten in the morning, India's time. */
-export async function pickMorning(page: Page, field: string, day: Day) {
+const QUARTERS = ['Early', 'Morning', 'Afternoon', 'Evening'];
+
+/** Fills a date and time field with a half hour of this month or the next. */
+export async function pickMoment(page: Page, field: string, at: Instant) {
+  const day = dayOf(at);
+  const quarter = Math.floor((at - instantOf(day)) / (6 * HOUR));
   await button(page, new RegExp(`^${field}:`)).click();
   const sheet = page.getByRole('dialog', {name: field});
   const date = sheet.getByRole('button', {
@@ -34,8 +45,8 @@ export async function pickMorning(page: Page, field: string, day: Day) {
     await nextMonth.click();
   }
   await date.click();
-  await radio(page, 'Morning').click();
-  await radio(page, '10:00 am').click();
+  await radio(page, QUARTERS[quarter]!).click();
+  await radio(page, formatTime(at)).click();
   await expect(sheet).toBeHidden();
 }
 
@@ -50,4 +61,19 @@ export async function fillCourier(
   await radio(page, /^Medium/).click();
   await page.getByLabel('Recipient’s name').fill('Shobha Rao');
   await page.getByLabel('Recipient’s mobile number').fill('097000-00001');
+}
+
+/** From Home: an outstation trip that leaves and returns in the morning. */
+export async function fillRoundTrip(
+  page: Page,
+  area: Area,
+  start: Instant,
+  end: Instant,
+) {
+  await button(page, 'Outstation').click();
+  await pickPlace(page, 'Origin', area.pickup);
+  await pickPlace(page, 'Destination', farAway(area));
+  await radio(page, 'Round trip').click();
+  await pickMoment(page, 'Start', start);
+  await pickMoment(page, 'Return', end);
 }
