@@ -202,12 +202,15 @@ test('a taxi shows each class’s fare and ETA, and says when none is near', asy
   await button(page, 'Taxi').click();
   await pickPlace(page, 'Drop-off', area.dropoff);
 
-  await expect(page.getByRole('radio')).toHaveText([
-    /^Bike.*None nearby₹83\.70$/,
-    /^Mini.*None nearby₹139\.50$/,
-    /^Sedan.*5 min away₹181\.35$/,
-    /^SUV.*None nearby₹237\.15$/,
-  ]);
+  await expect(page.getByRole('radio')).toHaveText(
+    [
+      'Bike ₹83.70 None nearby',
+      'Mini ₹139.50 None nearby',
+      'Sedan ₹181.35 5 min away',
+      'SUV ₹237.15 None nearby',
+    ],
+    {useInnerText: true},
+  );
   await expect(shown(page, '5.0 km · 13 min')).toBeVisible();
   await phone.expectAccessible();
 });

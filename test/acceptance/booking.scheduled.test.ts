@@ -67,7 +67,7 @@ test('a round trip runs from booking to payout, through a restart of both phones
   await expect(page.getByRole('alert')).toHaveText(
     'The Mini seats 4 passengers at most.',
   );
-  await radio(page, /^SUV/).click();
+  await button(page, 'Switch to the SUV').click();
   await expect(shown(page, '300.0 km × ₹18')).toBeVisible();
   await expect(shown(page, 'Driver allowance, 2 nights × ₹300')).toBeVisible();
   await button(page, 'Confirm').click();

@@ -27,7 +27,8 @@ function timesAgain({service, scheduledAt, returnAt}: Order): {
 export async function draftFromOrder(
   order: Order,
 ): Promise<'Courier' | 'Taxi' | 'Outstation' | 'RentalBrowse'> {
-  const booking = await bookingOf(order);
+  // The PIN follows today's preference.
+  const booking = {...(await bookingOf(order)), wantsPin: null};
   switch (booking.service) {
     case 'courier':
       useCourierDraft.setState({...booking, scheduledAt: null});

@@ -104,6 +104,7 @@ export function useBookingForm<Draft extends TripDraft>({
       form.setValue(
         name as Path<Draft>,
         value as PathValue<Draft, Path<Draft>>,
+        {shouldValidate: true},
       );
     }
   }

@@ -1,5 +1,5 @@
 import {TIMES} from '@domain/limits';
-import {CLASS_SEATS, OUTSTATION_CLASSES} from '@domain/providers/vehicle';
+import {OUTSTATION_CLASSES} from '@domain/providers/vehicle';
 import {useUser} from '@/entities/account/model/account';
 import {
   useOutstationDraft,
@@ -12,8 +12,6 @@ export interface OutstationForm extends BookingForm<OutstationDraft> {
   start: MomentField;
   end: MomentField;
 }
-
-export const MOST_PASSENGERS = Math.max(...Object.values(CLASS_SEATS));
 
 export function useOutstationForm(): OutstationForm {
   const preferred = useUser()?.defaultVehicleClass;
@@ -29,6 +27,12 @@ export function useOutstationForm(): OutstationForm {
 
   return {
     ...form,
+    step: form.errorOf('passengers')
+      ? {
+          label: 'Switch to the SUV',
+          onPress: () => form.change({vehicleClass: 'suv'}),
+        }
+      : form.step,
     start: startField(form),
     end: {
       value: form.values.returnAt,

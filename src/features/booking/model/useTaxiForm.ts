@@ -16,6 +16,7 @@ import {useWaits, type Waits} from './useWaits';
 export interface TaxiForm extends BookingForm<TaxiDraft> {
   map: Pick<MapProps, 'frame' | 'pins' | 'line'>;
   waits: Waits | undefined;
+  tooFar: boolean;
 }
 
 function mapOf({pickup, dropoff}: TaxiDraft): TaxiForm['map'] {
@@ -48,6 +49,7 @@ export function useTaxiForm(): TaxiForm {
     choiceOf: ({vehicleClass}) => vehicleClass,
   });
   const {values, quoting} = form;
+  const tooFar = quoting.refusal?.reason === 'too_far';
 
   function carryOver(): void {
     useOutstationDraft.setState({
@@ -60,11 +62,11 @@ export function useTaxiForm(): TaxiForm {
 
   return {
     ...form,
+    tooFar,
     map: mapOf(values),
     waits: useWaits(values.pickup),
-    step:
-      quoting.refusal?.reason === 'too_far'
-        ? {label: 'Book as an outstation trip', onPress: carryOver}
-        : form.step,
+    step: tooFar
+      ? {label: 'Book as an outstation trip', onPress: carryOver}
+      : form.step,
   };
 }

@@ -1,5 +1,5 @@
 import {useIsFocused} from '@react-navigation/native';
-import {useEffect} from 'react';
+import {pick} from 'es-toolkit';
 import type {Reply} from '@domain/contract/callables';
 import type {Point} from '@domain/places/geo';
 import {MINUTE} from '@domain/time';
@@ -10,18 +10,10 @@ export type Waits = Reply<'findNearby'>;
 
 /** How far off each class is. Booking never depends on it, so a failure just shows nothing. */
 export function useWaits(pickup: Point | null): Waits | undefined {
-  const focused = useIsFocused();
-  const spot = pickup && {lat: pickup.lat, lng: pickup.lng};
-  const {data, retry} = useReply(spot && JSON.stringify(spot), () =>
-    call('findNearby', spot as Point),
-  );
-
-  useEffect(() => {
-    if (focused) {
-      const timer = setInterval(retry, MINUTE);
-      return () => clearInterval(timer);
-    }
-  }, [focused, retry]);
-
-  return data;
+  const spot = useIsFocused() && pickup ? pick(pickup, ['lat', 'lng']) : null;
+  return useReply(
+    spot && JSON.stringify(spot),
+    () => call('findNearby', spot as Point),
+    {everyMs: MINUTE},
+  ).data;
 }

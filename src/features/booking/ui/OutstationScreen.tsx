@@ -1,9 +1,12 @@
 import type {ReactNode} from 'react';
 import {
+  CLASS_NAMES,
+  CLASS_SEATS,
   OUTSTATION_CLASSES,
   type OutstationClass,
 } from '@domain/providers/vehicle';
 import {RouteFields} from '@/entities/place/ui/RouteFields';
+import {VehicleArt} from '@/shared/ui/art/VehicleArt';
 import {Card} from '@/shared/ui/Card';
 import {ChoiceCards} from '@/shared/ui/ChoiceCards';
 import {DateTimeField} from '@/shared/ui/DateTimeField';
@@ -11,18 +14,18 @@ import {Screen} from '@/shared/ui/Screen';
 import {Section} from '@/shared/ui/Section';
 import {Segments} from '@/shared/ui/Segments';
 import {Stepper} from '@/shared/ui/Stepper';
-import {MOST_PASSENGERS, useOutstationForm} from '../model/useOutstationForm';
+import {figureOf} from '../model/prices';
+import {useOutstationForm} from '../model/useOutstationForm';
 import {ConfirmBar} from './ConfirmBar';
 import {OutstationEstimate} from './OutstationEstimate';
 import {RideExtras} from './RideExtras';
-import {vehicleChoice} from './vehicleChoice';
 
 const ENDS = {pickup: 'Origin', dropoff: 'Destination'};
 const KINDS = [
   {value: false, label: 'One way'},
   {value: true, label: 'Round trip'},
 ];
-const BOOTS: Record<OutstationClass, string> = {
+const REMARKS: Record<OutstationClass, string> = {
   mini: 'Small boot',
   sedan: 'Large boot',
   suv: 'For groups',
@@ -55,19 +58,23 @@ export function OutstationScreen(): ReactNode {
           <Stepper
             label="Passengers"
             min={1}
-            max={MOST_PASSENGERS}
+            max={CLASS_SEATS.suv}
             value={values.passengers}
+            error={form.errorOf('passengers')}
             onChange={passengers => change({passengers})}
           />
         </Card>
         <ChoiceCards
           hideLabel
           label="Vehicle"
-          options={OUTSTATION_CLASSES.map(kind =>
-            vehicleChoice(kind, quoting, BOOTS[kind]),
-          )}
+          options={OUTSTATION_CLASSES.map(kind => ({
+            value: kind,
+            title: CLASS_NAMES[kind],
+            subtitle: `${CLASS_SEATS[kind]} seats · ${REMARKS[kind]}`,
+            picture: <VehicleArt kind={kind} />,
+            figure: figureOf(quoting, kind),
+          }))}
           value={values.vehicleClass}
-          error={form.errorOf('passengers')}
           onChange={vehicleClass => change({vehicleClass})}
         />
       </Section>

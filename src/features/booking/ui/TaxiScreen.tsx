@@ -1,19 +1,15 @@
 import type {ReactNode} from 'react';
-import {VEHICLE_CLASSES} from '@domain/providers/vehicle';
 import {routeWords} from '@/entities/order/model/routeWords';
 import {RouteFields} from '@/entities/place/ui/RouteFields';
-import {ChoiceCards} from '@/shared/ui/ChoiceCards';
 import {MapStage} from '@/shared/ui/MapStage';
 import {useTaxiForm} from '../model/useTaxiForm';
+import {ClassPicker} from './ClassPicker';
 import {ConfirmBar} from './ConfirmBar';
 import {RideExtras} from './RideExtras';
-import {vehicleChoice} from './vehicleChoice';
-
-const waitWords = (minutes: number | null): string =>
-  minutes === null ? 'None nearby' : `${minutes} min away`;
+import {SavedDestinations} from './SavedDestinations';
 
 export function TaxiScreen(): ReactNode {
-  const {values, change, quoting, waits, ...form} = useTaxiForm();
+  const {values, change, quoting, ...form} = useTaxiForm();
   return (
     <MapStage
       {...form.map}
@@ -25,16 +21,22 @@ export function TaxiScreen(): ReactNode {
         />
       }>
       <RouteFields {...form.route} />
-      <ChoiceCards
-        hideLabel
-        label="Vehicle"
-        options={VEHICLE_CLASSES.map(kind =>
-          vehicleChoice(kind, quoting, waits ? waitWords(waits[kind]) : null),
-        )}
-        value={values.vehicleClass}
-        onChange={vehicleClass => change({vehicleClass})}
-      />
-      <RideExtras control={form.control} pin={form.pin} />
+      {!values.dropoff && (
+        <SavedDestinations
+          onChoose={dropoff => change({pickup: values.pickup, dropoff})}
+        />
+      )}
+      {!form.tooFar && (
+        <>
+          <ClassPicker
+            quoting={quoting}
+            waits={form.waits}
+            value={values.vehicleClass}
+            onChange={vehicleClass => change({vehicleClass})}
+          />
+          <RideExtras control={form.control} pin={form.pin} />
+        </>
+      )}
     </MapStage>
   );
 }

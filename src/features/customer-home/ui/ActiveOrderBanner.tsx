@@ -29,7 +29,7 @@ export function ActiveOrderBanner({order, now}: Props): ReactNode {
 
   return (
     <Card
-      className="flex-row items-center border-brand"
+      className="flex-row items-center p-3"
       onPress={() =>
         navigation.navigate(routeOf(order, order.customerId), {
           orderId: order.id,
@@ -52,7 +52,7 @@ export function ActiveOrderBanner({order, now}: Props): ReactNode {
           )}
         </View>
       </View>
-      <Icon name="chevron-right" tone="brand" />
+      <Icon name="chevron-right" tone="outline" />
     </Card>
   );
 }

@@ -18,9 +18,6 @@ export function CustomerHomeScreen(): ReactNode {
 
   return (
     <Screen>
-      {active.map(order => (
-        <ActiveOrderBanner key={order.id} order={order} now={now} />
-      ))}
       <View className="px-1">
         <Text tone="muted" numberOfLines={1}>
           Namaste, {name}
@@ -29,6 +26,9 @@ export function CustomerHomeScreen(): ReactNode {
           Where to today?
         </Text>
       </View>
+      {active.map(order => (
+        <ActiveOrderBanner key={order.id} order={order} now={now} />
+      ))}
       <ServiceTiles onChoose={book} />
       {upcoming.length > 0 && (
         <Section title="Upcoming">

@@ -1,5 +1,5 @@
 import {useState} from 'react';
-import {formatRupees} from '@domain/money';
+import {formatRupees, type Paise} from '@domain/money';
 import {timesAfterLapse} from '@domain/orders/lapsedSlot';
 import type {Order, PaymentState, PayMethod} from '@domain/orders/order';
 import {SECOND, type Instant} from '@domain/time';
@@ -32,14 +32,14 @@ interface Payment {
   /** An online payment may yet succeed, so cash can't be chosen. */
   undecided: boolean;
   /** The total when the screen opened, if a later slot has changed it. */
-  formerTotal: number | null;
+  formerTotal: Paise | null;
   step: NextStep;
 }
 
 export function usePayment(order: Order): Payment {
   const {id: orderId, total, paymentState} = order;
   const online = useOnline();
-  const now = useNow(SECOND);
+  const now = useNow(5 * SECOND);
   const [firstTotal] = useState(total);
   const [chosen, setChosen] = useState(order.payMethod);
   // The reply can beat the order's own news, which is what closes the screen.

@@ -44,7 +44,7 @@ export function MethodChoice({
       <ChoiceCards
         hideLabel
         label="Payment method"
-        hint={`Free to cancel until ${rental ? 'the owner approves' : `a ${noun} accepts`}. After that, the fee is 10%.`}
+        hint={`Free to cancel until ${rental ? 'the owner approves' : `a ${noun} accepts`}, and 10% of the fare after that.`}
         options={methods
           .filter(method => method.value !== 'cash' || takesCash(order.service))
           .map(method => ({
