@@ -30,7 +30,7 @@ export function Segments<const Value>({
     <View
       role="radiogroup"
       aria-label={label}
-      className="flex-row rounded-2xl bg-inset px-1">
+      className="flex-row flex-wrap rounded-2xl bg-inset px-1">
       {options.map(option => {
         const chosen = option.value === value;
         return (
@@ -40,12 +40,11 @@ export function Segments<const Value>({
             aria-checked={chosen}
             disabled={option.disabled}
             onPress={() => onChange(option.value)}
-            className="min-w-12 shrink grow py-1 active:opacity-70">
+            className="min-w-[4rem] max-w-full grow py-1 active:opacity-70">
             <View className={segment({chosen, disabled: option.disabled})}>
               <Text
                 variant="label"
                 tone={chosen ? 'ink' : 'muted'}
-                numberOfLines={1}
                 className="text-center">
                 {option.label}
               </Text>
