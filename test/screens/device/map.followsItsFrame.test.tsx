@@ -1,8 +1,9 @@
 import {act, fireEvent, render, screen} from '@testing-library/react-native';
-import {NativeModules} from 'react-native';
+import {NativeModules, UIManager} from 'react-native';
 
 // The library's JavaScript is real, and looks for its native half as it loads.
 NativeModules.RNMapsAirModule = {};
+jest.mocked(UIManager.hasViewManagerConfig).mockReturnValue(true);
 const {default: MapView, Marker, Polyline} = require('react-native-maps');
 const {DeviceMap} = require('@/device/map/DeviceMap');
 
