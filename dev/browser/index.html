@@ -10,7 +10,6 @@
   </head>
   <body>
     <header>
-      <img src="../../assets/mark.svg" alt="" width="28" height="28" />
       <h1>Chowk</h1>
       <p>
         Two phones on the Firebase emulators. No SMS is sent and no money moves.

@@ -48,6 +48,8 @@ header {
 
   h1 {
     margin-right: auto;
+    padding-left: 38px;
+    background: url('../../../assets/mark.svg') left / 28px no-repeat;
     font-size: 20px;
   }
 }
