@@ -1,3 +1,4 @@
+import {browserSessionPersistence} from 'firebase/auth';
 import type {Ports} from '@/shared/ports/ports';
 import {remote} from './remote';
 import {backend} from './standIns/backend';
@@ -12,8 +13,8 @@ export function createBrowserPorts(): Ports {
   window.remote = remote;
   return {
     backend,
-    storage: phoneStorage('storage'),
-    keychain: phoneStorage('keychain'),
+    storage: phoneStorage(),
+    authPersistence: browserSessionPersistence,
     network,
     location: gps,
     camera,

@@ -1,4 +1,5 @@
 import {createAsyncStorage} from '@react-native-async-storage/async-storage';
+import {getReactNativePersistence} from 'firebase/auth';
 import type {Ports} from '@/shared/ports/ports';
 import {camera} from './camera';
 import {handset} from './handset';
@@ -10,7 +11,7 @@ import {network} from './network';
 /** What a real phone supplies. An entry adds the backend, and a notifier if it has one. */
 export const devicePorts: Omit<Ports, 'backend'> = {
   storage: createAsyncStorage('chowk'),
-  keychain,
+  authPersistence: getReactNativePersistence(keychain),
   network,
   location,
   camera,

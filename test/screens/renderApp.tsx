@@ -4,6 +4,7 @@ import {deleteApp, getApps} from 'firebase/app';
 import {disableNetwork} from 'firebase/firestore';
 import {View} from 'react-native';
 import {registerCSS, setupAllComponents} from 'react-native-css-interop/test';
+import {inMemoryPersistence} from 'firebase/auth';
 import {App} from '@/app/App';
 import type {KeyValueStore, Ports} from '@/shared/ports/ports';
 import {FIREBASE_OPTIONS} from '../../dev/emulators/addresses';
@@ -37,7 +38,7 @@ export function renderApp(given: Partial<Ports> = {}) {
       connect: ({db}) => void disableNetwork(db),
     },
     storage: memoryStore(),
-    keychain: memoryStore(),
+    authPersistence: inMemoryPersistence,
     network: {
       watch(listener) {
         listener(true);

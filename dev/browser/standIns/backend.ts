@@ -13,7 +13,8 @@ export const started = new Promise<FirebaseServices>(resolve => {
 });
 
 export const backend: Backend = {
-  options: FIREBASE_OPTIONS,
+  // Auth files a sign-in under the API key, so each phone in a tab gets its own.
+  options: {...FIREBASE_OPTIONS, apiKey: thisPhone().id},
   connect({auth, db, functions}) {
     const {link} = thisPhone();
     connectAuthEmulator(auth, `http://${HOST}:${link.auth}`, {

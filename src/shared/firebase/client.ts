@@ -5,15 +5,14 @@ import {getFirestore, setLogLevel} from 'firebase/firestore';
 import {getFunctions} from 'firebase/functions';
 import {REGION} from '@domain/contract/callables';
 import {ports, type FirebaseServices} from '../ports/ports';
-import {keychainPersistence} from './keychainPersistence';
 
 export const firebase = once((): FirebaseServices => {
-  const {backend, keychain} = ports();
+  const {backend, authPersistence} = ports();
   // Firestore logs each lost connection as an error; the Offline banner says it.
   setLogLevel('silent');
   const app = initializeApp(backend.options);
   const services = {
-    auth: initializeAuth(app, {persistence: keychainPersistence(keychain)}),
+    auth: initializeAuth(app, {persistence: authPersistence}),
     db: getFirestore(app),
     functions: getFunctions(app, REGION),
   };

@@ -1,5 +1,5 @@
 import type {FirebaseOptions} from 'firebase/app';
-import type {Auth} from 'firebase/auth';
+import type {Auth, Persistence} from 'firebase/auth';
 import type {Firestore} from 'firebase/firestore';
 import type {Functions} from 'firebase/functions';
 import type {ComponentType} from 'react';
@@ -46,8 +46,8 @@ export interface HandsetPort {
 export interface Ports {
   backend: Backend;
   storage: KeyValueStore;
-  /** Holds the sign-in token. */
-  keychain: KeyValueStore;
+  /** Where Auth keeps the sign-in token: on a phone, the keychain. */
+  authPersistence: Persistence;
   network: NetworkPort;
   location: LocationPort;
   camera: CameraPort;

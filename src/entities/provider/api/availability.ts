@@ -3,14 +3,7 @@ import {Refusal} from '@domain/contract/refusal';
 import {LIMITS} from '@domain/limits';
 import type {Availability, Slot} from '@domain/providers/hours';
 import {mergeSlots, weekdayName, WEEKDAYS} from '@domain/providers/schedule';
-import type {Query} from '@/shared/firebase/query';
 import {write} from '@/shared/firebase/write';
-
-export const availabilityOf = (uid: string): Query<'availability'> => ({
-  from: 'availability',
-  where: [['providerId', '==', uid]],
-  limit: WEEKDAYS.length * LIMITS.slotsPerDay,
-});
 
 function recordsOf(providerId: string, slots: Slot[]): Availability[] {
   return WEEKDAYS.flatMap(weekday => {

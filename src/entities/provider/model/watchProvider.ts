@@ -1,12 +1,9 @@
 import {ROLE_NAMES} from '@domain/accounts/user';
-import {
-  PROVIDER_KINDS,
-  standingOf,
-  type ProviderProfile,
-} from '@domain/providers/provider';
+import {standingOf, type ProviderProfile} from '@domain/providers/provider';
 import {notify} from '@/shared/actions/notify';
 import {stopAll, watchQuery, type Stop} from '@/shared/firebase/listen';
 import {runWhile} from '@/shared/storage/runWhile';
+import {profilesOf} from '../api/queries';
 import {watchOffer} from './offer';
 import {onlineKind, useProfiles} from './profiles';
 import {STANDING_NAMES} from './standingWords';
@@ -27,16 +24,9 @@ function announceDecision(profile: ProviderProfile): void {
 
 export const watchProvider = (uid: string): Stop =>
   stopAll(
-    watchQuery(
-      {
-        from: 'providerProfiles',
-        where: [['userId', '==', uid]],
-        limit: PROVIDER_KINDS.length,
-      },
-      profiles => {
-        profiles.forEach(announceDecision);
-        useProfiles.setState({profiles});
-      },
-    ),
+    watchQuery(profilesOf(uid), profiles => {
+      profiles.forEach(announceDecision);
+      useProfiles.setState({profiles});
+    }),
     runWhile(useProfiles, onlineKind, () => watchOffer(uid)),
   );

@@ -9,7 +9,7 @@ import {
 import {statementCsv} from '@domain/ledger/statement';
 import {dayOf, formatDay, MINUTE, type Day} from '@domain/time';
 import {currentUid} from '@/entities/account/model/account';
-import {payoutsIn} from '@/entities/provider/api/ledger';
+import {payoutsIn} from '@/entities/provider/api/queries';
 import {useEarnings} from '@/entities/provider/model/useEarnings';
 import {useNow} from '@/shared/clock/useNow';
 import {readAll} from '@/shared/firebase/listen';

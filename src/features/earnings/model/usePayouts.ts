@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import type {Balance, Payout, PayoutStatus} from '@domain/ledger/ledger';
 import {useUid} from '@/entities/account/model/account';
-import {latestPayouts} from '@/entities/provider/api/ledger';
+import {latestPayouts} from '@/entities/provider/api/queries';
 import {useLiveDoc} from '@/shared/firebase/useLive';
 import {usePages, type Pages} from '@/shared/firebase/usePages';
 

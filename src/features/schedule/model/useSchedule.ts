@@ -3,10 +3,8 @@ import {useState} from 'react';
 import type {Slot} from '@domain/providers/hours';
 import {slotMinutes} from '@domain/providers/schedule';
 import {useUid} from '@/entities/account/model/account';
-import {
-  availabilityOf,
-  saveAvailability,
-} from '@/entities/provider/api/availability';
+import {saveAvailability} from '@/entities/provider/api/availability';
+import {availabilityOf} from '@/entities/provider/api/queries';
 import {hoursOf, useProfiles} from '@/entities/provider/model/profiles';
 import {useOnline} from '@/shared/connectivity/connectivity';
 import {useLiveQuery} from '@/shared/firebase/useLive';

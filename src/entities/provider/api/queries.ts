@@ -1,7 +1,22 @@
 import type {Period} from '@domain/ledger/earnings';
 import type {PayoutStatus} from '@domain/ledger/ledger';
+import {LIMITS} from '@domain/limits';
+import {PROVIDER_KINDS} from '@domain/providers/provider';
+import {WEEKDAYS} from '@domain/providers/schedule';
 import {addDays, instantOf, weekOf} from '@domain/time';
 import {LONGEST_LIST, type Query} from '@/shared/firebase/query';
+
+export const profilesOf = (uid: string): Query<'providerProfiles'> => ({
+  from: 'providerProfiles',
+  where: [['userId', '==', uid]],
+  limit: PROVIDER_KINDS.length,
+});
+
+export const availabilityOf = (uid: string): Query<'availability'> => ({
+  from: 'availability',
+  where: [['providerId', '==', uid]],
+  limit: WEEKDAYS.length * LIMITS.slotsPerDay,
+});
 
 export const weeksIn = (
   uid: string,
