@@ -4,9 +4,9 @@ import {isLetDown} from '@domain/orders/cancellation';
 import type {Order} from '@domain/orders/order';
 import {formatMinutes, MINUTE, SECOND} from '@domain/time';
 import {useLatestPing} from '@/entities/order/model/latestPing';
-import {PROVIDER_NOUNS} from '@/entities/order/model/words';
 import {useNow} from '@/shared/clock/useNow';
 import {useOnline} from '@/shared/connectivity/connectivity';
+import {call} from '@/shared/firebase/call';
 
 /** One lost ping is everyday; two in a row are a stall. */
 const STALL = 2.5 * TIMES.ping;
@@ -21,6 +21,7 @@ interface Silence {
   note: string | null;
   /** The provider has been silent for so long that the customer may leave them. */
   letDown: boolean;
+  searchAgain: () => Promise<unknown>;
 }
 
 /** For an order under way. It draws its caller again every second. */
@@ -32,14 +33,12 @@ export function useSilence(order: Order): Silence {
   // The screen opens on a kept ping, whose age says nothing until the listener could answer.
   const catchingUp = online && now - openedAt < TIMES.ping;
   const age = now - (ping?.at ?? order.assignedAt ?? now);
+  const stalled = !catchingUp && age >= STALL;
+  const note = ping ? `Last updated ${formatAge(age)} ago` : 'No position yet';
 
-  if (catchingUp || age < STALL) {
-    return {note: null, letDown: false};
-  }
   return {
-    note: ping
-      ? `Last updated ${formatAge(age)} ago`
-      : `Waiting for your ${PROVIDER_NOUNS[order.kind]}’s position`,
-    letDown: online && isLetDown(order, ping?.at ?? null, now),
+    note: stalled ? note : null,
+    letDown: stalled && online && isLetDown(order, ping?.at ?? null, now),
+    searchAgain: () => call('searchAgain', {orderId: order.id}),
   };
 }

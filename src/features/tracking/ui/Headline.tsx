@@ -1,14 +1,17 @@
 import type {PropsWithChildren, ReactNode} from 'react';
 import {View} from 'react-native';
+import {Badge} from '@/shared/ui/Badge';
 import {Text} from '@/shared/ui/Text';
 import {useAnnouncement} from '@/shared/ui/useAnnouncement';
 
 interface Props extends PropsWithChildren {
   title: string;
   detail: string;
+  /** Takes the detail's place. */
+  warning?: string | null;
 }
 
-export function Headline({title, detail, children}: Props): ReactNode {
+export function Headline({title, detail, warning, children}: Props): ReactNode {
   useAnnouncement(title);
   return (
     <View className="min-h-14 flex-row items-center gap-3">
@@ -16,9 +19,13 @@ export function Headline({title, detail, children}: Props): ReactNode {
         <Text role="heading" variant="title">
           {title}
         </Text>
-        <Text variant="caption" numberOfLines={2}>
-          {detail}
-        </Text>
+        {warning ? (
+          <Badge tone="warning" icon="clock-alert-outline" label={warning} />
+        ) : (
+          <Text variant="caption" numberOfLines={2}>
+            {detail}
+          </Text>
+        )}
       </View>
       {children}
     </View>

@@ -1,5 +1,6 @@
-import type {ReactNode} from 'react';
-import type {Order} from '@domain/orders/order';
+import {useNavigation} from '@react-navigation/native';
+import {useLayoutEffect, type ReactNode} from 'react';
+import {SERVICE_NAMES, type Order} from '@domain/orders/order';
 import {LoadedOrder} from '@/entities/order/ui/LoadedOrder';
 import type {ScreenProps} from '@/shared/navigation/routes';
 import {Loading} from '@/shared/ui/Loading';
@@ -9,7 +10,11 @@ import {FellThrough} from './FellThrough';
 import {Tracking} from './Tracking';
 
 function OrderState({order}: {order: Order}): ReactNode {
+  const navigation = useNavigation();
+  const title = SERVICE_NAMES[order.service];
+  useLayoutEffect(() => navigation.setOptions({title}), [navigation, title]);
   useFinishAtRating(order);
+
   switch (order.status) {
     case 'awaiting_payment':
       return <Loading label="Confirming your order…" />;

@@ -1,9 +1,8 @@
 import {useState, type ReactNode} from 'react';
-import {View} from 'react-native';
+import {Pressable, View} from 'react-native';
 import type {Order} from '@domain/orders/order';
 import {PROVIDER_NOUNS} from '@/entities/order/model/words';
 import {useOnline} from '@/shared/connectivity/connectivity';
-import {Button} from '@/shared/ui/Button';
 import {ConfirmSheet} from '@/shared/ui/ConfirmSheet';
 import {IconButton} from '@/shared/ui/IconButton';
 import {Notice} from '@/shared/ui/Notice';
@@ -49,13 +48,19 @@ export function PinStrip({order}: {order: Order}): ReactNode {
           action={askToWaive}
         />
       ) : (
-        <View className="flex-row flex-wrap items-center gap-x-1 rounded-2xl bg-brand-soft px-3 py-2">
-          <View className="grow items-start">
-            <Text variant="label">
-              {parcel ? 'Recipient’s PIN' : 'PIN to start the trip'}
+        <View className="flex-row flex-wrap items-center gap-x-1 rounded-2xl bg-brand-soft px-3 py-1.5">
+          <Pressable
+            role="button"
+            aria-label={askToWaive.label}
+            onPress={askToWaive.onPress}
+            className="min-h-12 grow justify-center active:opacity-60">
+            <Text variant="strong">
+              {parcel ? 'Recipient’s PIN' : 'PIN to start'}
             </Text>
-            <Button variant="link" className="-my-3 -ml-2" {...askToWaive} />
-          </View>
+            <Text variant="small" tone="brand" className="underline">
+              {askToWaive.label}
+            </Text>
+          </Pressable>
           {digits ? <Digits digits={digits} /> : <Spinner />}
           {parcel && !!digits && (
             <IconButton

@@ -5,7 +5,6 @@ import {MapStage} from '@/shared/ui/MapStage';
 import {useTripMap} from '../model/useTripMap';
 import {Safety} from './Safety';
 import {SearchPanel} from './SearchPanel';
-import {StallNote} from './StallNote';
 import {TripFooter} from './TripFooter';
 import {TripPanel} from './TripPanel';
 
@@ -21,7 +20,6 @@ export function Tracking({order}: {order: Order}): ReactNode {
   return (
     <TripMap
       order={order}
-      banner={taken && <StallNote order={order} />}
       controls={taken && <Safety order={order} />}
       footer={<TripFooter order={order} />}>
       {taken ? <TripPanel order={order} /> : <SearchPanel order={order} />}
