@@ -6,6 +6,7 @@ import {Button} from '@/shared/ui/Button';
 import {IconButton} from '@/shared/ui/IconButton';
 import {TextField} from '@/shared/ui/TextField';
 import {useComposer} from '../model/useComposer';
+import {useKeyboardUp} from '../model/useKeyboardUp';
 
 export function Composer({order}: {order: Order}): ReactNode {
   const {form, submit, replies} = useComposer(order);
@@ -13,11 +14,13 @@ export function Composer({order}: {order: Order}): ReactNode {
     control: form.control,
     name: 'text',
   });
+  // Above a keyboard, the replies would leave no room for the messages.
+  const typing = useKeyboardUp();
   const blank = field.value.trim() === '';
 
   return (
     <>
-      {blank && (
+      {!typing && (
         <View className="flex-row flex-wrap gap-2">
           {replies.map(reply => (
             <Button

@@ -1,5 +1,5 @@
-import type {ReactNode} from 'react';
-import {View} from 'react-native';
+import {useEffect, useRef, type ReactNode} from 'react';
+import {View, type ScrollView} from 'react-native';
 import {otherSide, type Order} from '@domain/orders/order';
 import {FareBreakdown} from '@/entities/order/ui/FareBreakdown';
 import {LoadedOrder} from '@/entities/order/ui/LoadedOrder';
@@ -24,6 +24,12 @@ import {Timeline} from './Timeline';
 function Receipt({stored}: {stored: Order}): ReactNode {
   const {order, side, contacts, reports, share, bookAgain, open} =
     useReceipt(stored);
+  const scroller = useRef<ScrollView>(null);
+  // A report is begun at the foot of the page, and shows at its head.
+  useEffect(() => {
+    scroller.current?.scrollTo({y: 0});
+  }, [reports.length]);
+
   const completed = order.status === 'completed';
   const actions = (
     <View className="flex-row flex-wrap gap-2">
@@ -42,7 +48,7 @@ function Receipt({stored}: {stored: Order}): ReactNode {
   );
 
   return (
-    <Screen footer={!order.open && actions}>
+    <Screen scrollRef={scroller} footer={!order.open && actions}>
       <Summary order={order} side={side} />
       {side === 'customer' && <MoneyNotices order={order} />}
       <PinUnchecked order={order} />

@@ -15,21 +15,21 @@ export function Summary({order, side}: {order: Order; side: Side}): ReactNode {
   const stands = order.open || order.status === 'completed';
   return (
     <Card variant="summary">
-      <View className="flex-row flex-wrap items-center justify-between gap-2">
-        <View className="shrink">
-          <Text variant="section">{SERVICE_NAMES[order.service]}</Text>
-          <Text
-            variant="hero"
-            tone={stands ? 'ink' : 'muted'}
-            className={stands ? '' : 'line-through'}>
-            {formatRupees(order.total)}
-          </Text>
+      <View className="flex-row items-center gap-2">
+        <View className="flex-1">
+          <Text variant="heading">{SERVICE_NAMES[order.service]}</Text>
           <Text variant="caption">
             {formatStamp(order.scheduledAt ?? order.createdAt)}
           </Text>
         </View>
-        <ServiceArt service={order.service} width={104} />
+        <ServiceArt service={order.service} width={88} />
       </View>
+      <Text
+        variant="hero"
+        tone={stands ? 'ink' : 'muted'}
+        className={stands ? '' : 'line-through'}>
+        {formatRupees(order.total)}
+      </Text>
       <View className="flex-row flex-wrap gap-2">
         <Badge {...status} />
         <Badge {...paymentWords(order, side)} />

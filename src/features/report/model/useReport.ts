@@ -5,7 +5,6 @@ import {useController} from 'react-hook-form';
 import {v4 as uuid} from 'uuid';
 import type {InferType} from 'yup';
 import {reportForm} from '@domain/contract/forms';
-import {draftAboutOrder} from '@/entities/order/model/draftAboutOrder';
 import {
   usePhotoUploads,
   type PhotoUploads,
@@ -14,12 +13,18 @@ import {useSchemaForm, type SchemaForm} from '@/shared/actions/useSchemaForm';
 import {useOnline} from '@/shared/connectivity/connectivity';
 import {call} from '@/shared/firebase/call';
 import type {ScreenProps} from '@/shared/navigation/routes';
+import {keptStore} from '@/shared/storage/keptStore';
+import {useDraftOf, type Drafts} from '@/shared/storage/useDraftOf';
 import {toast} from '@/shared/ui/toast';
 
 type Values = InferType<typeof reportForm>;
 
 const BLANK: Values = {text: '', photoKey: null};
-const useDraft = draftAboutOrder('reportDraft', BLANK);
+/** By order id. */
+const drafts = keptStore<Drafts<Values>>(
+  {name: 'reportDrafts', version: 1},
+  {},
+);
 
 interface Reporting extends SchemaForm<Values> {
   photo: PhotoUploads;
@@ -29,14 +34,14 @@ interface Reporting extends SchemaForm<Values> {
 export function useReport(orderId: string): Reporting {
   const navigation = useNavigation<ScreenProps<'Report'>['navigation']>();
   const online = useOnline();
-  const draft = useDraft(orderId);
+  const draft = useDraftOf(drafts, orderId, () => BLANK);
   const [reportId] = useState(() => uuid());
   const report = useSchemaForm({
     schema: reportForm,
-    draft,
+    draft: draft.store,
     async onSubmit(values) {
       await call('reportProblem', {orderId, reportId, ...values});
-      draft.setState(BLANK);
+      draft.discard();
       toast('Your report is with Chowk support.');
       if (navigation.isFocused()) {
         navigation.popTo('Receipt', {orderId});
