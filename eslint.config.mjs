@@ -37,6 +37,7 @@ const zones = [
 const phoneOnly = {
   group: [
     '@bam.tech/*',
+    '@dr.pogodin/*',
     '@notifee/*',
     'react-native-background-actions',
     'react-native-geolocation-service',
@@ -44,6 +45,7 @@ const phoneOnly = {
     'react-native-keychain',
     'react-native-maps',
     'react-native-permissions',
+    'react-native-share',
   ],
   message: 'Only src/device may use a library that has no browser build.',
 };

@@ -4,7 +4,12 @@ import {dayOf, type Instant} from '../time';
 import type {RentalPeriod} from './period';
 
 /** An order for a car, which always has these fields filled. */
-export type Rental = Order & RentalPeriod & {car: NonNullable<Order['car']>};
+export type Rental = Order &
+  RentalPeriod & {
+    [Field in 'car' | 'rentalCarId' | 'rentalStart' | 'rentalEnd']: NonNullable<
+      Order[Field]
+    >;
+  };
 
 export const isRental = (order: Order): order is Rental =>
   order.service === 'rental';

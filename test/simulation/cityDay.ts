@@ -13,7 +13,7 @@ import {shift} from './people/worker';
 import {deadlineLoop, nextDeadline} from './platform';
 import {createTimeline} from './timeline';
 
-const GAP = 20 * SECOND;
+const GAP = 5 * SECOND;
 const WISHES = [
   'taxi',
   'taxi',
@@ -53,7 +53,7 @@ function dawn({seed, orders, trips}) {
     ...keepJournal(world),
     world,
     dice,
-    shiftsEndAt: world.now + orders * GAP + 20 * MINUTE,
+    shiftsEndAt: world.now + orders * GAP + 15 * MINUTE,
     /** Late in the day the faults stop, so that everything can settle. */
     calm: false,
     over: false,
@@ -84,7 +84,7 @@ async function populate(day, orders) {
   const {world} = day;
   await TRIGGERS.config(world.server, 'rates');
   const many = (count, make) => Promise.all(range(Math.ceil(count)).map(make));
-  const workers = await many(Math.min(25, 5 + orders / 4), async n => {
+  const workers = await many(Math.min(60, 5 + orders / 4), async n => {
     const [kind, vehicleClass] = CREW[n % CREW.length];
     const person = await worker(world, {kind, vehicleClass});
     const both =

@@ -1,5 +1,5 @@
 /** All that falls within one step happens at once, and so races. */
-const STEP = 5000;
+const STEP = 10_000;
 
 /** Runs people's stories side by side, and moves the clock on only when all of them are waiting. */
 export function createTimeline(world) {

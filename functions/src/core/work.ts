@@ -1,3 +1,4 @@
+import DataLoader from 'dataloader';
 import {
   FieldValue,
   type DocumentSnapshot,
@@ -34,6 +35,11 @@ export class Work {
   /** How many times a rival has already made this step start over. */
   readonly conflicts: number;
   private readonly seen = new Map<string, Seen>();
+  /** Reads that are asked for together share one request. */
+  private readonly loader = new DataLoader<string, DocumentSnapshot>(paths => {
+    const {db} = this.server;
+    return db.getAll(...paths.map(path => db.doc(path)));
+  });
   private readonly writes = new Map<string, Write>();
   private readonly tallies: [path: string, fields: object][] = [];
   private readonly effects: (() => Promise<unknown>)[] = [];
@@ -55,8 +61,7 @@ export class Work {
     id: string,
   ): Promise<Collections[Name] | null> {
     const path = `${name}/${id}`;
-    const seen =
-      this.seen.get(path) ?? this.note(await this.server.db.doc(path).get());
+    const seen = this.seen.get(path) ?? this.note(await this.loader.load(path));
     return seen.doc as Collections[Name] | null;
   }
 

@@ -1,13 +1,11 @@
 import {Refusal} from '@domain/contract/refusal';
-import {TIMES} from '@domain/limits';
-import type {Order} from '@domain/orders/order';
 import {
-  eachDay,
-  formatMoment,
-  HOUR,
-  type Day,
-  type Instant,
-} from '@domain/time';
+  answerBy,
+  handoverOpensAt,
+  isRental,
+  type Rental,
+} from '@domain/rentals/rental';
+import {eachDay, formatMoment, HOUR} from '@domain/time';
 import {command} from '../core/atomically';
 import type {Work} from '../core/work';
 import {assign} from '../orders/assign';
@@ -19,24 +17,16 @@ import {dropUnmeetable, isFreeFor} from './requests';
 
 const OVERDUE_AFTER = HOUR;
 
-type Rental = Order & {
-  rentalCarId: string;
-  rentalStart: Day;
-  rentalEnd: Day;
-  scheduledAt: Instant;
-  returnAt: Instant;
-};
-
 async function ownRental(
   work: Work,
   uid: string,
   orderId: string,
 ): Promise<Rental> {
   const order = await orderOf(work, 'provider', uid, orderId);
-  if (order.service !== 'rental') {
+  if (!isRental(order)) {
     throw noSuchOrder();
   }
-  return order as Rental;
+  return order;
 }
 
 export const approveRental = command<'approveRental'>(
@@ -48,7 +38,7 @@ export const approveRental = command<'approveRental'>(
     if (rental.status !== 'searching') {
       return;
     }
-    if (work.now >= (rental.search?.endsAt ?? 0)) {
+    if (work.now >= answerBy(rental)) {
       throw new Refusal('conflict', 'This request has expired.');
     }
     const [profile, car, {plate, place}] = await Promise.all([
@@ -105,7 +95,7 @@ export const inspectCar = command<'inspectCar'>(
       inspection.photoKeys,
     );
     if (stage === 'handover') {
-      const earliest = rental.scheduledAt - TIMES.earlyHandover;
+      const earliest = handoverOpensAt(rental);
       if (work.now < earliest) {
         throw new Refusal(
           'conflict',

@@ -3,6 +3,7 @@ import {LIMITS, TIMES} from '@domain/limits';
 import type {Order} from '@domain/orders/order';
 import type {RentalCar} from '@domain/rentals/car';
 import {isCarFree} from '@domain/rentals/dates';
+import {UNAVAILABLE} from '@domain/rentals/period';
 import type {Work} from '../core/work';
 import {move} from '../orders/move';
 
@@ -44,10 +45,7 @@ export async function rentableCar(work: Work, wish: Wish): Promise<RentalCar> {
     throw new Refusal('forbidden', 'This is your own car.');
   }
   if (!isFreeFor(car, wish)) {
-    throw new Refusal(
-      'conflict',
-      'This car is unavailable on those dates. Choose other dates or another car.',
-    );
+    throw new Refusal('conflict', UNAVAILABLE);
   }
   return car;
 }

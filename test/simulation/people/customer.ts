@@ -5,7 +5,7 @@ import {tap} from '../platform';
 const RECIPIENT = {name: 'Kiran Shah', phone: '9988776655'};
 
 function bookingOf(day, dice, {service, ends}) {
-  const later = Math.round(day.world.now + dice.between(31, 50) * MINUTE);
+  const later = Math.round(day.world.now + dice.between(31, 42) * MINUTE);
   const back = Math.round(later + dice.between(0.2, 2) * DAY);
   const common = {service, ...ends, wantsPin: dice.chance(0.15)};
   switch (service) {

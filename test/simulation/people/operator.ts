@@ -42,7 +42,7 @@ export async function meddle(day) {
   const dice = day.dice.of('meddling');
   while (day.world.now < day.shiftsEndAt - 10 * MINUTE) {
     await dice.any(CHORES)(day, dice);
-    await day.sleep(dice.between(0, 3) * MINUTE);
+    await day.sleep(dice.between(0, 1) * MINUTE);
   }
 }
 
