@@ -17,5 +17,9 @@ module.exports = {
       ],
     },
   ],
-  env: {production: {plugins: ['transform-remove-console']}},
+  env: {
+    production: {plugins: ['transform-remove-console']},
+    // Metro handles import() itself, and Jest does not.
+    test: {plugins: ['@babel/plugin-transform-dynamic-import']},
+  },
 };

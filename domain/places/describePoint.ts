@@ -1,18 +1,18 @@
 import {metresBetween, type Point} from './geo';
 import {nearestSettlement} from './nearestTown';
-import {reachMetres} from './reach';
 import {townOf} from './towns';
 
 const CENTRE_METRES = 1000;
+const LOCALITY_METRES = 2000;
 const SIDES = [
-  'North',
-  'North-east',
-  'East',
-  'South-east',
-  'South',
-  'South-west',
-  'West',
-  'North-west',
+  'north',
+  'north-east',
+  'east',
+  'south-east',
+  'south',
+  'south-west',
+  'west',
+  'north-west',
 ];
 
 function sideOf(centre: Point, {lat, lng}: Point): string {
@@ -22,7 +22,7 @@ function sideOf(centre: Point, {lat, lng}: Point): string {
 }
 
 export interface Whereabouts {
-  /** "Yelahanka, Bengaluru", "South-east Bengaluru" or "12 km north of Mysuru". */
+  /** "Yelahanka, Bengaluru" or "Mysuru, 4 km north-east". */
   label: string;
   town: string;
 }
@@ -31,21 +31,13 @@ export interface Whereabouts {
 export function describePoint(point: Point): Whereabouts {
   const nearest = nearestSettlement(point);
   const town = townOf(nearest);
-  const inLocality = nearest.kind === 'locality';
-  const reach = Math.max(reachMetres(nearest.population), CENTRE_METRES);
-  const metres = metresBetween(point, nearest);
-  const side = sideOf(town, point);
-
-  if (
-    metres <= (inLocality ? Math.min(reach, 2 * CENTRE_METRES) : CENTRE_METRES)
-  ) {
-    return {label: nearest.label, town: town.name};
-  }
+  const reach = nearest.kind === 'locality' ? LOCALITY_METRES : CENTRE_METRES;
+  const km = Math.round(metresBetween(point, town) / 1000);
   return {
     label:
-      inLocality || metres <= reach
-        ? `${side} ${town.name}`
-        : `${Math.round(metres / 1000)} km ${side.toLowerCase()} of ${town.name}`,
+      metresBetween(point, nearest) <= reach
+        ? nearest.label
+        : `${town.name}, ${km} km ${sideOf(town, point)}`,
     town: town.name,
   };
 }

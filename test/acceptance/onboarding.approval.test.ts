@@ -1,23 +1,29 @@
 import type {Page} from '@playwright/test';
+import {askForCode, openProfile} from './support/account';
 import {expect, test} from './support/test';
 import {operator, sms} from './support/world';
 
 async function photographId(page: Page) {
   await page.getByRole('button', {name: 'Take photo'}).click();
-  await expect(page.getByRole('button', {name: 'Remove photo 1'})).toBeVisible();
+  await expect(
+    page.getByRole('button', {name: 'Remove photo 1'}),
+  ).toBeVisible();
 }
 
-const submit = (page: Page) => page.getByRole('button', {name: 'Submit for approval'}).click();
+const submit = (page: Page) =>
+  page.getByRole('button', {name: 'Submit for approval'}).click();
 
 const expectVerdict = (page: Page, name: string) =>
   expect(page.getByRole('heading', {name, exact: true})).toBeVisible();
 
-test('a new driver is rejected, resubmits, and sees each decision live', async ({people, openPhone}) => {
+test('a new driver is rejected, resubmits, and sees each decision live', async ({
+  people,
+  openPhone,
+}) => {
   const number = await people.newNumber();
   const phone = await openPhone();
   const {page} = phone;
-  await page.getByLabel('Mobile number').fill(number);
-  await page.getByRole('button', {name: 'Get code'}).click();
+  await askForCode(page, number);
   await page.getByLabel('Six-digit code').fill(await sms.code(number));
   await page.getByLabel('Your name').fill('K. S. Ravi');
   await page.getByRole('checkbox', {name: 'Driver'}).click();
@@ -41,34 +47,47 @@ test('a new driver is rejected, resubmits, and sees each decision live', async (
   await submit(page);
   await expectVerdict(page, 'Awaiting approval');
 
-  const users = await operator.db.collection('users').where('phone', '==', number).get();
-  const profile = operator.db.doc(`providerProfiles/${users.docs[0]!.id}_driver`);
+  const users = await operator.db
+    .collection('users')
+    .where('phone', '==', number)
+    .get();
+  const profile = operator.db.doc(
+    `providerProfiles/${users.docs[0]!.id}_driver`,
+  );
   const vehicle = operator.db.doc(`providerVehicles/${profile.id}`);
-  await profile.update({status: 'rejected', reason: 'The licence does not match the ID.'});
+  await profile.update({
+    status: 'rejected',
+    reason: 'The licence does not match the ID.',
+  });
   await expect(page.getByRole('alert')).toContainText('does not match the ID');
   await expect(page.getByLabel('Number plate')).toHaveValue('KA 01 AB 1234');
   await page.getByLabel('Driving licence number').fill('KA01 20200054321');
   await submit(page);
   await expectVerdict(page, 'Awaiting approval');
-  expect((await profile.get()).data()).toMatchObject({status: 'pending', licenceNo: 'KA0120200054321'});
+  expect((await profile.get()).data()).toMatchObject({
+    status: 'pending',
+    licenceNo: 'KA0120200054321',
+  });
 
   await profile.update({status: 'approved'});
   await vehicle.update({status: 'approved'});
   await expectVerdict(page, 'Approved');
-  await profile.update({status: 'suspended', reason: 'Your licence has expired.'});
+  await profile.update({
+    status: 'suspended',
+    reason: 'Your licence has expired.',
+  });
   await expectVerdict(page, 'Suspended');
   await expect(page.getByRole('button', {name: 'Edit'})).toBeHidden();
 });
 
-test('a customer adds delivery by bicycle with no licence, and the draft outlasts a restart', async ({people, openPhone}) => {
+test('a customer adds delivery by bicycle with no licence, and the draft outlasts a restart', async ({
+  people,
+  openPhone,
+}) => {
   const phone = await openPhone(await people.customer());
   const {page} = phone;
-  async function openProfile() {
-    await page.getByRole('button', {name: 'Open menu'}).click();
-    await page.getByRole('button', {name: 'Profile'}).click();
-  }
   async function addRole() {
-    await openProfile();
+    await openProfile(page);
     await page.getByRole('button', {name: 'Add a role'}).click();
     await page.getByRole('button', {name: 'Delivery person'}).click();
   }
@@ -83,8 +102,10 @@ test('a customer adds delivery by bicycle with no licence, and the draft outlast
   await expectVerdict(page, 'Awaiting approval');
 
   await page.getByRole('button', {name: 'Go to Home'}).click();
-  await openProfile();
-  await expect(page.getByRole('radio', {name: 'Delivery person Awaiting approval'})).toBeChecked();
+  await openProfile(page);
+  await expect(
+    page.getByRole('radio', {name: 'Delivery person Awaiting approval'}),
+  ).toBeChecked();
   await page.getByRole('radio', {name: 'Customer'}).click();
   await expect(page.getByRole('button', {name: /^Taxi/})).toBeVisible();
 });

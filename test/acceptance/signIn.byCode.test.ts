@@ -1,14 +1,12 @@
-import type {Page} from '@playwright/test';
 import {formatPhone} from '@domain/input/phone';
+import {askForCode} from './support/account';
 import {expect, test} from './support/test';
 import {operator, sms} from './support/world';
 
-async function askForCode(page: Page, typed: string) {
-  await page.getByLabel('Mobile number').fill(typed);
-  await page.getByRole('button', {name: 'Get code'}).click();
-}
-
-test('check 1: a new number signs in, and Home has four tiles and no orders', async ({people, openPhone}) => {
+test('check 1: a new number signs in, and Home has four tiles and no orders', async ({
+  people,
+  openPhone,
+}) => {
   const number = await people.newNumber();
   const phone = await openPhone();
   const {page} = phone;
@@ -27,37 +25,60 @@ test('check 1: a new number signs in, and Home has four tiles and no orders', as
   await page.getByLabel('Your name').fill('  Asha   Rao ');
   await page.getByRole('button', {name: 'Continue'}).click();
 
-  for (const tile of [/^Courier/, /^Taxi/, /^(Car rental|Rent)/, /^Outstation/]) {
+  for (const tile of [
+    /^Courier/,
+    /^Taxi/,
+    /^(Car rental|Rent)/,
+    /^Outstation/,
+  ]) {
     await expect(page.getByRole('button', {name: tile})).toBeVisible();
   }
   await expect(page.getByText('No orders yet')).toBeVisible();
-  const users = await operator.db.collection('users').where('phone', '==', number).get();
-  expect(users.docs.map(user => user.data())).toMatchObject([{name: 'Asha Rao', roles: ['customer']}]);
+  const users = await operator.db
+    .collection('users')
+    .where('phone', '==', number)
+    .get();
+  expect(users.docs.map(user => user.data())).toMatchObject([
+    {name: 'Asha Rao', roles: ['customer']},
+  ]);
 });
 
-test('a wrong code shows inline, the number stays, and a resent code works', {tag: '@waits'}, async ({people, openPhone}) => {
-  const number = await people.newNumber();
-  const {page} = await openPhone();
-  await askForCode(page, '98765');
-  await expect(page.getByRole('alert')).toHaveText('A mobile number has 10 digits.');
+test(
+  'a wrong code shows inline, the number stays, and a resent code works',
+  {tag: '@waits'},
+  async ({people, openPhone}) => {
+    const number = await people.newNumber();
+    const {page} = await openPhone();
+    await askForCode(page, '98765');
+    await expect(page.getByRole('alert')).toHaveText(
+      'A mobile number has 10 digits.',
+    );
 
-  await askForCode(page, number.slice(3));
-  const wrong = (await sms.code(number)) === '000000' ? '111111' : '000000';
-  await page.getByLabel('Six-digit code').pressSequentially(wrong);
-  await expect(page.getByRole('alert')).toHaveText('That code is wrong. You have 4 attempts left.');
-  await expect(page.getByText(formatPhone(number))).toBeVisible();
+    await askForCode(page, number.slice(3));
+    const wrong = (await sms.code(number)) === '000000' ? '111111' : '000000';
+    await page.getByLabel('Six-digit code').pressSequentially(wrong);
+    await expect(page.getByRole('alert')).toHaveText(
+      'That code is wrong. You have 4 attempts left.',
+    );
+    await expect(page.getByText(formatPhone(number))).toBeVisible();
 
-  await page.getByRole('button', {name: 'Resend code'}).click({timeout: 60_000});
-  const code = await sms.code(number, 2);
-  await expect(page.getByLabel('Six-digit code')).toBeEmpty();
-  await page.getByRole('button', {name: 'Change number'}).click();
-  await expect(page.getByLabel('Mobile number')).toHaveValue(number.slice(3));
-  await page.getByRole('button', {name: 'Get code'}).click();
-  await page.getByLabel('Six-digit code').fill(code);
-  await expect(page.getByText('Welcome to Chowk')).toBeVisible();
-});
+    await page
+      .getByRole('button', {name: 'Resend code'})
+      .click({timeout: 60_000});
+    const code = await sms.code(number, 2);
+    await expect(page.getByLabel('Six-digit code')).toBeEmpty();
+    await page.getByRole('button', {name: 'Change number'}).click();
+    await expect(page.getByLabel('Mobile number')).toHaveValue(number.slice(3));
+    await page.getByRole('button', {name: 'Get code'}).click();
+    await page.getByLabel('Six-digit code').fill(code);
+    await expect(page.getByText('Welcome to Chowk')).toBeVisible();
+  },
+);
 
-test('with the server out of reach, each step of sign-in offers Retry', async ({people, openPhone}) => {
+test('with the server out of reach, each step of sign-in offers Retry', async ({
+  people,
+  openPhone,
+}) => {
   const number = await people.newNumber();
   const phone = await openPhone();
   const {page} = phone;
@@ -76,8 +97,16 @@ test('with the server out of reach, each step of sign-in offers Retry', async ({
   await expect(page.getByText('Welcome to Chowk')).toBeVisible();
 });
 
-test('after a restart the customer is still signed in, with the same order', async ({area, people, orders, openPhone}) => {
-  const [customer, driver] = await Promise.all([people.customer(), people.driver()]);
+test('after a restart the customer is still signed in, with the same order', async ({
+  area,
+  people,
+  orders,
+  openPhone,
+}) => {
+  const [customer, driver] = await Promise.all([
+    people.customer(),
+    people.driver(),
+  ]);
   await orders.job(customer, driver);
   const phone = await openPhone();
   const {page} = phone;

@@ -82,10 +82,10 @@ test.each([
 
 describe('the label that an offer shows', () => {
   test.each([
-    [12.935, 77.625, 'South-east Bengaluru'],
+    [12.935, 77.625, 'Bengaluru, 5 km south-east'],
     [13.1, 77.596, 'Yelahanka, Bengaluru'],
     [12.298, 76.639, 'Mysuru, Karnataka'],
-    [26.918, 70.803, '10 km west of Jaisalmer'],
+    [26.918, 70.803, 'Jaisalmer, 10 km west'],
   ])('describes %d, %d as %s', (lat, lng, label) => {
     expect(describePoint({lat, lng}).label).toBe(label);
   });

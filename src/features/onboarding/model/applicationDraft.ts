@@ -1,9 +1,9 @@
-import {isEqual, memoize} from 'es-toolkit';
+import {formatPlate} from '@domain/input/plate';
 import type {ProviderKind, TravelMode} from '@domain/providers/provider';
 import type {VehicleClass} from '@domain/providers/vehicle';
-import {formatPlate} from '@domain/input/plate';
 import {useProfiles} from '@/entities/provider/model/profiles';
-import {keptStore, type KeptStore} from '@/shared/storage/keptStore';
+import {keptStore} from '@/shared/storage/keptStore';
+import {useDraftOf, type Draft, type Drafts} from '@/shared/storage/useDraftOf';
 
 export interface Application {
   kind: ProviderKind;
@@ -13,44 +13,28 @@ export interface Application {
   vehicle: {class: VehicleClass | null; model: string; plate: string};
 }
 
-const blank = (kind: ProviderKind): Application => ({
-  kind,
-  mode: 'vehicle',
-  idPhotoKey: null,
-  licenceNo: '',
-  vehicle: {class: null, model: '', plate: ''},
-});
-
-const draftOf = memoize((kind: ProviderKind) =>
-  keptStore({name: `application.${kind}`, version: 1}, blank(kind)),
+const drafts = keptStore<Drafts<Application>>(
+  {name: 'applications', version: 1},
+  {},
 );
 
-/** What was typed and not yet sent; failing that, what was sent for this role or another. */
-export function openDraft(kind: ProviderKind): KeptStore<Application> {
-  const draft = draftOf(kind);
-  const empty = blank(kind);
+/** What was last sent for this role or, failing that, for another. */
+function lastSent(kind: ProviderKind): Application {
   const {profiles} = useProfiles.getState();
-  const sent =
-    profiles?.find(profile => profile.kind === kind) ?? profiles?.[0];
-
-  if (sent && isEqual(draft.getState(), empty)) {
-    const {mode, idPhotoKey, licenceNo, vehicle} = sent;
-    draft.setState({
-      idPhotoKey,
-      mode: mode ?? empty.mode,
-      licenceNo: licenceNo ?? '',
-      vehicle: vehicle
-        ? {
-            class: vehicle.class,
-            model: vehicle.model,
-            plate: formatPlate(vehicle.plate),
-          }
-        : empty.vehicle,
-    });
-  }
-  return draft;
+  const sent = profiles?.find(each => each.kind === kind) ?? profiles?.[0];
+  const vehicle = sent?.vehicle;
+  return {
+    kind,
+    mode: sent?.mode ?? 'vehicle',
+    idPhotoKey: sent?.idPhotoKey ?? null,
+    licenceNo: sent?.licenceNo ?? '',
+    vehicle: {
+      class: vehicle?.class ?? null,
+      model: vehicle?.model ?? '',
+      plate: formatPlate(vehicle?.plate ?? ''),
+    },
+  };
 }
 
-export function clearDraft(kind: ProviderKind): void {
-  draftOf(kind).setState(blank(kind));
-}
+export const useApplicationDraft = (kind: ProviderKind): Draft<Application> =>
+  useDraftOf(drafts, kind, () => lastSent(kind));

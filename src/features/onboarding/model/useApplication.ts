@@ -1,4 +1,3 @@
-import {useState} from 'react';
 import {useController, useWatch} from 'react-hook-form';
 import type {Input} from '@domain/contract/callables';
 import {applicationForm, needsVehicle} from '@domain/contract/forms';
@@ -10,7 +9,7 @@ import {
 import {useSchemaForm, type SchemaForm} from '@/shared/actions/useSchemaForm';
 import {useOnline} from '@/shared/connectivity/connectivity';
 import {call} from '@/shared/firebase/call';
-import {clearDraft, openDraft, type Application} from './applicationDraft';
+import {useApplicationDraft, type Application} from './applicationDraft';
 
 export interface ApplicationState extends SchemaForm<
   Application,
@@ -26,15 +25,15 @@ export function useApplication(
   kind: ProviderKind,
   onSent: () => void,
 ): ApplicationState {
-  const [draft] = useState(() => openDraft(kind));
+  const draft = useApplicationDraft(kind);
   const online = useOnline();
   const application = useSchemaForm({
     schema: applicationForm,
-    draft,
+    draft: draft.store,
     async onSubmit(values) {
       await call('applyAsProvider', values);
       onSent();
-      clearDraft(kind);
+      draft.forget();
     },
   });
 

@@ -1,5 +1,6 @@
-import type {ReactNode} from 'react';
+import {useRef, type ReactNode} from 'react';
 import {Controller} from 'react-hook-form';
+import type {ScrollView} from 'react-native';
 import {TRAVEL_MODES, type ProviderKind} from '@domain/providers/provider';
 import {PhotoField} from '@/entities/photo/ui/PhotoField';
 import {Button} from '@/shared/ui/Button';
@@ -34,8 +35,18 @@ export function ApplicationForm({kind, onSent}: Props): ReactNode {
     kind,
     onSent,
   );
+  const scroller = useRef<ScrollView>(null);
+
+  function submit(): void {
+    // The form brings a wrong text field into view by itself, but not a missing photo.
+    if (application.idPhoto.keys.length === 0)
+      scroller.current?.scrollTo({y: 0});
+    application.submit();
+  }
+
   return (
     <Screen
+      scrollRef={scroller}
       footer={
         <>
           {!!error && <Notice tone="danger" message={error} />}
@@ -43,7 +54,7 @@ export function ApplicationForm({kind, onSent}: Props): ReactNode {
             label="Submit for approval"
             busy={application.busy}
             disabled={!application.canSubmit}
-            onPress={application.submit}
+            onPress={submit}
           />
         </>
       }>

@@ -5,11 +5,18 @@ import {useDark} from '@/shared/theme/appearance';
 import {IconButton} from '@/shared/ui/IconButton';
 import type {Pin} from '../model/usePin';
 
+/** The panel's rounded top lies over this much of the map. */
+const UNDER_PANEL = 28;
+
 export function PinMap({map, moving, moveHere}: Pin): ReactNode {
   const {Map} = ports();
   return (
-    <View className="-mb-7 flex-1 bg-inset">
-      <Map {...map} dark={useDark()} />
+    <View className="flex-1">
+      <View
+        className="absolute left-0 right-0 top-0 bg-inset"
+        style={{bottom: -UNDER_PANEL}}>
+        <Map {...map} dark={useDark()} bottomInset={UNDER_PANEL} />
+      </View>
       <View className="pointer-events-none absolute bottom-1/2 left-0 right-0 items-center">
         <View className="h-8 w-8 items-center justify-center rounded-full border-2 border-inverse bg-action shadow-lg">
           <View className="h-2.5 w-2.5 rounded-full bg-inverse" />
@@ -22,7 +29,7 @@ export function PinMap({map, moving, moveHere}: Pin): ReactNode {
         variant="floating"
         icon="crosshairs-gps"
         label="Move the pin to my location"
-        className="absolute bottom-10 right-4"
+        className="absolute bottom-3 right-4"
         onPress={moveHere}
       />
     </View>

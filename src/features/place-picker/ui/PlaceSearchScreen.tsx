@@ -17,18 +17,20 @@ export function PlaceSearchScreen(
   const picker = usePlaceSearch(props);
   const {text, pasted, pinAt} = picker;
   const {current} = props.route.params;
+  const withoutLocation = (
+    <LocationNotice
+      fault={picker.fault}
+      instead="Search for your town instead, then move the pin and type the address."
+    />
+  );
 
   return (
     <View className="flex-1">
-      <View className="gap-3 border-b border-line bg-card px-4 py-3">
+      <View className="border-b border-line bg-card px-4 py-3">
         <SearchBox
           label="Search places"
           placeholder="Town, address or map link"
           onSearch={picker.search}
-        />
-        <LocationNotice
-          fault={picker.listed.length > 0 ? null : picker.fault}
-          instead="Search for your town instead, then move the pin and type the address."
         />
       </View>
       <Screen>
@@ -55,6 +57,7 @@ export function PlaceSearchScreen(
             )}
           </Card>
         )}
+        {text === '' && withoutLocation}
         <SearchResults {...picker} />
         {pasted?.ok === false && (
           <Notice tone="warning" message={pasted.reason} />
@@ -79,6 +82,7 @@ export function PlaceSearchScreen(
             />
           </Card>
         )}
+        {text !== '' && !pasted && withoutLocation}
       </Screen>
     </View>
   );

@@ -42,10 +42,10 @@ export function Identity({user}: {user: User}): ReactNode {
   const close = (): void => setRenaming(false);
   return (
     <>
-      <Card variant="summary" className="flex-row items-center p-4 pr-2">
-        <Avatar name={user.name} large />
+      <Card variant="summary" className="flex-row items-center p-4 pr-1">
+        <Avatar name={user.name} />
         <View className="flex-1">
-          <Text variant="title" numberOfLines={3}>
+          <Text variant="heading" numberOfLines={3}>
             {user.name}
           </Text>
           <Text variant="caption">{formatPhone(user.phone)}</Text>
@@ -53,6 +53,7 @@ export function Identity({user}: {user: User}): ReactNode {
         <IconButton
           icon="pencil-outline"
           label="Change name"
+          className="-ml-3"
           onPress={() => setRenaming(true)}
         />
       </Card>

@@ -29,7 +29,10 @@ export function useCodeEntry(sent: SentCode): CodeEntry {
   const verifying = useAction(async (text: string) => {
     const parsed = parseCode(text);
     if (!parsed.ok) throw new Refusal('invalid', parsed.reason);
-    await signIn(sent.phone, parsed.value);
+    await signIn(sent.phone, parsed.value).catch(error => {
+      if (isRefusal(error)) setCode('');
+      throw error;
+    });
   });
   const resending = useAction(async () => {
     verifying.reset();

@@ -36,10 +36,10 @@ export function CodeStep(sent: SentCode): ReactNode {
         <Text role="heading" variant="figure">
           Enter your code
         </Text>
-        <Text tone="muted">
-          We sent it by SMS to{' '}
+        <View className="flex-row flex-wrap gap-x-1">
+          <Text tone="muted">We sent it by SMS to</Text>
           <Text variant="strong">{formatPhone(phone)}</Text>
-        </Text>
+        </View>
       </View>
       <CodeBoxes value={entry.code} onChange={entry.type} error={entry.error} />
       <View className="-mx-2 flex-row flex-wrap items-center justify-between">
