@@ -46,6 +46,9 @@ export function useDraftOf<Values extends object>(
       store.setState(blank, true);
       setRestored(false);
     },
-    forget: () => drafts.setState(all => omit(all, [key]), true),
+    forget() {
+      drafts.setState(all => omit(all, [key]), true);
+      setRestored(false);
+    },
   };
 }

@@ -5,7 +5,7 @@ import {Text} from '@/shared/ui/Text';
 export function DailyRate({rate}: {rate: Paise}): ReactNode {
   return (
     <Text variant="title" className="font-black">
-      {formatRupees(rate)} <Text variant="caption">a day</Text>
+      {formatRupees(rate)} <Text variant="caption">a&nbsp;day</Text>
     </Text>
   );
 }

@@ -26,7 +26,7 @@ function End({name, at, align}: EndProps): ReactNode {
         {name}
       </Text>
       <Text variant="strong" className={align}>
-        {formatDay(dayOf(at))}
+        {formatDay(dayOf(at), 'ddd, D\u00A0MMM')}
       </Text>
       <Text variant="caption" className={align}>
         {formatTime(at)}
@@ -37,15 +37,18 @@ function End({name, at, align}: EndProps): ReactNode {
 
 export function PeriodSummary({period}: {period: RentalPeriod}): ReactNode {
   return (
-    <View className="w-full flex-row items-center gap-2">
+    <View className="w-full flex-row gap-1">
       <End name="Pick-up" at={period.scheduledAt} align="text-left" />
-      <View className="items-center">
+      <View className="justify-center">
         <Icon name="arrow-right" size={20} />
-        <Text variant="small" tone="info">
-          {counted(daysCharged(period), 'day')}
-        </Text>
       </View>
       <End name="Return" at={period.returnAt} align="text-right" />
+      <Text
+        variant="small"
+        tone="info"
+        className="absolute w-full text-center font-bold">
+        {counted(daysCharged(period), 'day')}
+      </Text>
     </View>
   );
 }

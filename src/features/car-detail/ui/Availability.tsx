@@ -1,36 +1,37 @@
 import type {ReactNode} from 'react';
 import type {RentalCar} from '@domain/rentals/car';
-import {
-  rentableDays,
-  takenDates,
-  type RentalPeriod,
-} from '@domain/rentals/period';
-import {dayOf} from '@domain/time';
+import {rentableDays, takenDates} from '@domain/rentals/period';
+import type {WantedPeriod} from '@/entities/car/model/wantedPeriod';
 import {serverNow} from '@/shared/clock/serverClock';
 import {Calendar} from '@/shared/ui/Calendar';
 import {Card} from '@/shared/ui/Card';
 import {Section} from '@/shared/ui/Section';
 import {Text} from '@/shared/ui/Text';
+import {useTappedDates} from '../model/useTappedDates';
 
-interface Props {
-  car: RentalCar;
-  period: RentalPeriod;
-}
-
-export function Availability({car, period}: Props): ReactNode {
-  const start = dayOf(period.scheduledAt);
+export function Availability({
+  car,
+  ...wanted
+}: WantedPeriod & {car: RentalCar}): ReactNode {
+  const tapped = useTappedDates(wanted);
+  const note = tapped.range.end
+    ? (wanted.problem ?? 'Dates that are crossed out are taken.')
+    : 'Now tap the return date.';
   return (
     <Section title="Availability">
       <Card className="gap-1 px-2 pt-1">
         <Calendar
           // New dates turn it to their month.
-          key={start}
+          key={wanted.period.scheduledAt}
           {...rentableDays(serverNow())}
-          range={{start, end: dayOf(period.returnAt)}}
+          {...tapped}
           unavailable={takenDates(car)}
         />
-        <Text variant="caption" className="text-center">
-          Dates that are crossed out are taken.
+        <Text
+          variant="caption"
+          tone={note === wanted.problem ? 'danger' : 'muted'}
+          className="px-2 text-center">
+          {note}
         </Text>
       </Card>
     </Section>

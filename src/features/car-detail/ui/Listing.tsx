@@ -57,7 +57,7 @@ export function Listing({car}: {car: RentalCar}): ReactNode {
           }
         />
       </Card>
-      <Availability car={car} period={wanted.period} />
+      <Availability car={car} {...wanted} />
       <Terms />
     </Screen>
   );

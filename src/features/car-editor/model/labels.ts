@@ -29,6 +29,6 @@ export function faultsLine(errors: object): string | null {
   const more = names.length - MOST_NAMED;
   const rest = more > 0 ? ` and ${more} more` : '';
   return names.length > 0
-    ? `Check above: ${names.slice(0, MOST_NAMED).join(', ')}${rest}.`
+    ? `Please check: ${names.slice(0, MOST_NAMED).join(', ')}${rest}.`
     : null;
 }

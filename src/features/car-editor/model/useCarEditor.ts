@@ -6,6 +6,7 @@ import {carName} from '@domain/rentals/car';
 import {useCarPhotos, type CarPhotos} from '@/entities/car/model/useCarPhotos';
 import {useSchemaForm, type SchemaForm} from '@/shared/actions/useSchemaForm';
 import {call} from '@/shared/firebase/call';
+import {useLiveDoc} from '@/shared/firebase/useLive';
 import {useDraftOf, type Draft} from '@/shared/storage/useDraftOf';
 import {toast} from '@/shared/ui/toast';
 import {
@@ -23,6 +24,8 @@ export type CarControl = CarForm['form']['control'];
 interface CarEditor extends CarForm {
   draft: Draft<CarDraft>;
   photos: CarPhotos;
+  /** A new car's draft was saved after all, and only the answer was lost. */
+  savedUnawares: boolean;
 }
 
 export function useCarEditor(saved?: SavedCar): CarEditor {
@@ -50,11 +53,16 @@ export function useCarEditor(saved?: SavedCar): CarEditor {
   const photos = useCarPhotos(useController({control, name: 'photoKeys'}), {
     purpose: 'car',
   });
+  const twin = useLiveDoc(
+    'rentalCars',
+    !saved && draft.restored ? draft.store.getState().carId : null,
+  );
 
   return {
     ...editor,
     draft,
     photos,
+    savedUnawares: !!twin.data && !editor.busy,
     error: editor.error ?? (isSubmitted ? faultsLine(errors) : null),
   };
 }

@@ -66,7 +66,7 @@ export function CarFields({control}: {control: CarControl}): ReactNode {
       />
       <Stepper
         {...useCarField(control, 'seats')}
-        hint="With the driver’s"
+        hint="Including the driver’s"
         min={CAR_SEATS.least}
         max={CAR_SEATS.most}
       />

@@ -14,7 +14,8 @@ import {RateField} from './RateField';
 import {RestoredDraft} from './RestoredDraft';
 
 export function CarForm({saved}: {saved?: SavedCar}): ReactNode {
-  const {form, draft, photos, submit, busy, error} = useCarEditor(saved);
+  const {form, draft, photos, submit, busy, error, savedUnawares} =
+    useCarEditor(saved);
   const {control} = form;
   return (
     <Screen
@@ -27,7 +28,9 @@ export function CarForm({saved}: {saved?: SavedCar}): ReactNode {
           onPress={submit}
         />
       }>
-      {draft.restored && <RestoredDraft onDiscard={draft.discard} />}
+      {draft.restored && (
+        <RestoredDraft saved={savedUnawares} onDiscard={draft.discard} />
+      )}
       <Section title={LABELS.photoKeys}>
         <PhotoField
           {...photos}

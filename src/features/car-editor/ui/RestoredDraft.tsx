@@ -2,8 +2,22 @@ import {useState, type ReactNode} from 'react';
 import {ConfirmSheet} from '@/shared/ui/ConfirmSheet';
 import {Notice} from '@/shared/ui/Notice';
 
-export function RestoredDraft({onDiscard}: {onDiscard: () => void}): ReactNode {
+interface Props {
+  saved: boolean;
+  onDiscard: () => void;
+}
+
+export function RestoredDraft({saved, onDiscard}: Props): ReactNode {
   const [asking, setAsking] = useState(false);
+  if (saved) {
+    return (
+      <Notice
+        tone="warning"
+        message="This car is saved already, so saving again changes its listing."
+        action={{label: 'Add another car', onPress: onDiscard}}
+      />
+    );
+  }
   return (
     <>
       <Notice

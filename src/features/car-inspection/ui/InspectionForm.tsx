@@ -36,11 +36,12 @@ export function InspectionForm({rental, stage}: Props): ReactNode {
       }>
       <Card>
         <RentedCar rental={rental}>
-          <Text variant="caption">
-            Go round it with {partyName(rental, 'customer')}. You both keep this
-            record, and it can’t be changed.
-          </Text>
+          <Text numberOfLines={2}>{partyName(rental, 'customer')}</Text>
         </RentedCar>
+        <Text variant="caption">
+          Go round the car together. You both keep this record, and it can’t be
+          changed.
+        </Text>
       </Card>
       <FormField
         large

@@ -19,12 +19,14 @@ export function RequestCard({rental}: {rental: Rental}): ReactNode {
       // A list reuses its rows, and an open question must not pass to another request.
       actions={<RequestAnswers key={rental.id} request={rental} />}>
       <RentedCar rental={rental}>
-        <View className="flex-row items-center gap-1">
-          <Text numberOfLines={2} className="shrink pr-1">
+        <View className="flex-row flex-wrap items-center gap-x-2">
+          <Text numberOfLines={1} className="max-w-full">
             {partyName(rental, 'customer')}
           </Text>
-          <Icon name="star" size={16} tone="star" />
-          <Text variant="label">{formatRating(rental.customer.rating)}</Text>
+          <View className="flex-row items-center gap-1">
+            <Icon name="star" size={16} tone="star" />
+            <Text variant="label">{formatRating(rental.customer.rating)}</Text>
+          </View>
         </View>
       </RentedCar>
       <View className="rounded-xl bg-inset px-3 py-2">

@@ -54,7 +54,7 @@ export function VehicleCard({car}: {car: RentalCar}): ReactNode {
       ) : (
         <Notice tone="warning" title="Why it was taken down" message={detail} />
       )}
-      <View className="flex-row gap-2">
+      <View className="flex-row items-center gap-2">
         <Button
           variant="quiet"
           icon="pencil-outline"

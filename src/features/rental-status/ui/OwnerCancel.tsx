@@ -13,7 +13,7 @@ export function OwnerCancel({rental}: {rental: Rental}): ReactNode {
     <>
       <Button
         variant="danger"
-        label="Cancel"
+        label="Cancel rental"
         disabled={!online}
         onPress={() => setAsking(true)}
       />
