@@ -10,7 +10,7 @@ test('check 10: cancelling an assigned taxi shows a 10% fee, and five taps make 
 }) => {
   const [asha, ravi] = await Promise.all([people.customer(), people.driver()]);
   const orderId = await orders.job(asha, ravi);
-  await gateway.nextRefunds(asha, 'timeout');
+  await gateway.nextRefunds(asha, 'fail', 'fail');
   const phone = await openPhone(asha);
   const {page} = phone;
   await button(page, /Assigned/).click();
@@ -23,6 +23,7 @@ test('check 10: cancelling an assigned taxi shows a 10% fee, and five taps make 
 
   await expect(page.getByRole('heading', {name: 'Cancelled'})).toBeVisible();
   await expect(shown(page, 'Refund pending')).toBeVisible();
+  await gateway.nextRefunds(asha, 'succeed');
   await expect(
     shown(page, 'A 10% cancellation fee of ₹13.95 was charged.'),
   ).toBeVisible();

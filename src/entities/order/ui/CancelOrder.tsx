@@ -13,11 +13,13 @@ export function CancelOrder({order}: {order: Order}): ReactNode {
   const online = useOnline();
   const rental = order.service === 'rental';
   const noun = rental ? 'rental' : 'order';
+  // Beside Pay, it must not look like the thing to press.
+  const unpaid = order.status === 'awaiting_payment';
   return (
     <>
       <Button
-        variant="danger"
-        label={rental ? 'Cancel rental' : 'Cancel'}
+        variant={unpaid ? 'link' : 'danger'}
+        label={rental || unpaid ? `Cancel ${noun}` : 'Cancel'}
         disabled={!online}
         onPress={ask}
       />

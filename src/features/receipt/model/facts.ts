@@ -8,13 +8,8 @@ import {
 } from '@domain/orders/order';
 import type {ProviderKind} from '@domain/providers/provider';
 import {CLASS_NAMES} from '@domain/providers/vehicle';
-import {
-  dayOf,
-  formatDay,
-  formatMinutes,
-  formatTime,
-  type Instant,
-} from '@domain/time';
+import {dayOf, formatDay, formatTime, type Instant} from '@domain/time';
+import {routeWords} from '@/entities/order/model/routeWords';
 import {statusWords} from '@/entities/order/model/words';
 
 export interface Fact {
@@ -49,10 +44,7 @@ const tripFacts = (order: Order): (Fact | null)[] => [
   ),
   fact('Vehicle', order.vehicleClass && CLASS_NAMES[order.vehicleClass]),
   fact('Passengers', order.passengers?.toString()),
-  fact(
-    order.roundTrip ? 'Each way' : 'Distance',
-    `${order.km.toFixed(1)} km, about ${formatMinutes(order.minutes)}`,
-  ),
+  fact(order.roundTrip ? 'Each way' : 'Distance', routeWords(order)),
   moment('Scheduled for', order.scheduledAt),
   moment('Return', order.returnAt),
   fact('PIN', order.pin && PIN_NAMES[order.pin]),
