@@ -21,8 +21,8 @@ async function launch(disk) {
   return {
     theme,
     signOut: clearKeptStores,
-    loadDraft: (version = 1) =>
-      keptStore({name: 'draft', version}, {notes: ''}),
+    loadDraft: (version = 1, migrate?) =>
+      keptStore({name: 'draft', version, migrate}, {notes: ''}),
     ...require('@/shared/clock/serverClock'),
   };
 }
@@ -48,9 +48,10 @@ test('signing out clears a store that this run never loaded, and keeps the theme
   expect((await launch(disk)).theme.getState()).toEqual({dark: true});
 });
 
-test('what an older version kept is dropped', async () => {
+test('what an older version kept is migrated', async () => {
   const app = await launch(await aUsedDisk());
-  expect(app.loadDraft(2).getState()).toEqual({notes: ''});
+  const draft = app.loadDraft(2, ({notes}) => ({notes: `Note: ${notes}`}));
+  expect(draft.getState()).toEqual({notes: 'Note: Flat 4B'});
 });
 
 test('a damaged value spoils only its own store', async () => {

@@ -9,10 +9,11 @@ import {ports} from '../ports/ports';
 
 export type KeptStore<State> = UseBoundStore<StoreApi<State>>;
 
-interface Keeping {
+interface Keeping<State> {
   name: string;
-  /** Raise it when the state changes shape: what an older version kept is dropped. */
+  /** Raise it when the state changes shape, and say in `migrate` how the old becomes the new. */
   version: number;
+  migrate?: (kept: unknown, version: number) => State;
   /** For what belongs to the phone rather than to the account, such as the theme. */
   survivesSignOut?: boolean;
 }
@@ -53,7 +54,7 @@ const writeThrough: StateStorage = {
 
 /** A store of plain JSON data that outlasts a restart. Change it with `setState`. */
 export function keptStore<State extends object>(
-  {name, version, survivesSignOut = false}: Keeping,
+  {name, version, migrate, survivesSignOut = false}: Keeping<State>,
   initialState: State,
 ): KeptStore<State> {
   const key = (survivesSignOut ? OF_PHONE : OF_ACCOUNT) + name;
@@ -61,7 +62,7 @@ export function keptStore<State extends object>(
     persist(() => initialState, {
       name: key,
       version,
-      migrate: () => initialState,
+      migrate,
       storage: createJSONStorage(() => writeThrough),
     }),
   );
