@@ -24,7 +24,7 @@ export function RideExtras<Draft extends TripDraft>({
         control={control}
         name={'notes' as Path<Draft>}
         label="Note for the driver"
-        placeholder="Optional, such as “Two suitcases”"
+        placeholder="Optional"
       />
     </>
   );

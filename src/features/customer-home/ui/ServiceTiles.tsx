@@ -24,13 +24,15 @@ export function ServiceTiles({
           key={service}
           aria-label={SERVICE_NAMES[service]}
           accessibilityHint={pitch}
-          className="grow basis-[40%] gap-1 p-3"
+          className="grow basis-[40%] gap-1 px-0 py-3"
           onPress={() => onChoose(service)}>
           <View className="items-center">
             <ServiceArt service={service} width={124} />
           </View>
-          <View className="px-1">
-            <Text variant="heading">{SERVICE_NAMES[service]}</Text>
+          <View className="pl-4 pr-1">
+            <Text adjustsFontSizeToFit numberOfLines={1} variant="heading">
+              {SERVICE_NAMES[service]}
+            </Text>
             <Text variant="caption">{pitch}</Text>
           </View>
         </Card>
