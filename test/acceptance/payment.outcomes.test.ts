@@ -50,9 +50,9 @@ test(
 
     await expect(shown(page, 'No answer from the bank yet')).toBeVisible();
     await expect(radio(page, /^Cash/)).toBeDisabled();
-    await button(page, 'Back').click();
-    await button(page, 'See payment').click();
     await expect(button(page, 'Retry')).toBeEnabled();
+    await button(page, 'Back').click();
+    await expect(button(page, 'See payment')).toBeVisible();
     expect(await ordersPlacedBy(asha)).toMatchObject([UNSEEN]);
 
     await gateway.nextCharges(asha);

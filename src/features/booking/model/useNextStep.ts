@@ -5,10 +5,11 @@ import {
   type Times,
 } from '@domain/orders/lapsedSlot';
 import type {Instant} from '@domain/time';
-import {useDraftOrder, type TripDraft} from '@/entities/order/model/drafts';
+import type {TripDraft} from '@/entities/order/model/drafts';
 import {offerNextSlot, type NextStep} from '@/entities/order/model/nextStep';
 import type {Quoting} from '@/entities/order/model/useQuote';
 import {useOnline} from '@/shared/connectivity/connectivity';
+import {usePlacedOrder} from './usePlacedOrder';
 
 interface Progress {
   values: TripDraft & Times;
@@ -32,7 +33,7 @@ export function useNextStep({
 }: Progress): NextStep {
   const navigation = useNavigation();
   const online = useOnline();
-  const placed = useDraftOrder(values.service);
+  const placed = usePlacedOrder(values.service);
   const later = timesAfterLapse(values, now);
 
   // Confirming now would book the trip twice if that payment went through.

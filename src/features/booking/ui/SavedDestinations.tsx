@@ -1,3 +1,4 @@
+import {uniqBy} from 'es-toolkit';
 import type {ReactNode} from 'react';
 import type {AddressedPlace} from '@domain/places/place';
 import {useSavedPlaces} from '@/entities/place/model/savedPlaces';
@@ -17,7 +18,7 @@ export function SavedDestinations({
         scroll
         hideLabel
         label="Go to a saved place"
-        options={saved.map(({name, slot, place}) => ({
+        options={uniqBy(saved, ({name}) => name).map(({name, slot, place}) => ({
           value: place,
           label: name,
           icon: slotIcon(slot),
