@@ -12,6 +12,8 @@ export default defineConfig({
   plugins: [
     rnw({
       jsxImportSource: 'nativewind',
+      // The bottom sheet's gestures need Babel too, to become worklets.
+      exclude: /\/node_modules\/(?!react-native|@react-native|@gorhom)/,
       babel: {plugins: ['react-native-worklets/plugin']},
     }),
   ],
