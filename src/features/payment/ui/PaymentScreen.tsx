@@ -12,7 +12,11 @@ function Payment({order}: {order: Order}): ReactNode {
   if (order.search) {
     return <Loading />;
   }
-  return order.open ? <Checkout order={order} /> : <NeverBooked order={order} />;
+  return order.open ? (
+    <Checkout order={order} />
+  ) : (
+    <NeverBooked order={order} />
+  );
 }
 
 export function PaymentScreen({route}: ScreenProps<'Payment'>): ReactNode {
