@@ -142,7 +142,7 @@ test('a schedule merges overlaps, crosses midnight and copies to other days', as
   await tap(page, 'Add hours');
   await page.getByRole('checkbox', {name: 'Monday'}).click();
   await chooseTime('From', 'Morning', '11:00 am');
-  await chooseTime('Until', 'Night', '2:00 am');
+  await chooseTime('Until', 'Early', '2:00 am');
   await tap(page, 'Save hours', 'Copy Monday to other days');
   await page.getByRole('checkbox', {name: 'Friday'}).click();
   await page.getByRole('checkbox', {name: 'Sunday'}).click();

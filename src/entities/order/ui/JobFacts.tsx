@@ -7,20 +7,21 @@ import {
   SIZE_NAMES,
   type Order,
 } from '@domain/orders/order';
-import {formatMinutes, formatMoment} from '@domain/time';
+import {formatMoment} from '@domain/time';
 import {counted} from '@domain/words';
 import {serverNow} from '@/shared/clock/serverClock';
 import {Badge} from '@/shared/ui/Badge';
+import {routeWords} from '../model/routeWords';
 
 /** What a provider weighs up in an offer, and looks back at on the job. */
 export function JobFacts({job}: {job: Offer | Order}): ReactNode {
-  const {km, minutes, size, itemType, passengers, scheduledAt, returnAt} = job;
+  const {size, itemType, passengers, scheduledAt, returnAt} = job;
   const now = serverNow();
   return (
     <View className="flex-row flex-wrap gap-2">
       <Badge
         icon="map-marker-distance"
-        label={`${km.toFixed(1)} km · ${formatMinutes(minutes)}`}
+        label={routeWords(job)}
       />
       {job.payMethod === 'cash' ? (
         <Badge icon="cash" tone="warning" label="Cash" />

@@ -23,7 +23,6 @@ export function ActiveJob({job}: {job: Order}): ReactNode {
       <JobMap
         job={job}
         stop={plan.stop}
-        banner={<UnsentNotice />}
         controls={
           <JobHelp
             job={job}
@@ -45,6 +44,7 @@ export function ActiveJob({job}: {job: Order}): ReactNode {
         />
         <LocationNotice />
         <NextStop {...plan} />
+        <UnsentNotice />
         <JobDetails job={job} contacts={contacts} />
       </JobMap>
       <StepSheet job={job} {...confirmation} />

@@ -4,6 +4,7 @@ import type {Order, OrderContacts} from '@domain/orders/order';
 import {CallButton} from '@/entities/order/ui/CallButton';
 import {JobFacts} from '@/entities/order/ui/JobFacts';
 import {PersonCard} from '@/entities/order/ui/PersonCard';
+import {PinUnchecked} from '@/entities/order/ui/PinUnchecked';
 import {RouteSummary} from '@/entities/order/ui/RouteSummary';
 import {Avatar} from '@/shared/ui/Avatar';
 import {Divider} from '@/shared/ui/Divider';
@@ -31,12 +32,7 @@ export function JobDetails({job, contacts}: Props): ReactNode {
         />
       )}
       {!!job.notes && <Notice icon="note-text-outline" message={job.notes} />}
-      {job.pin === 'unchecked' && (
-        <Notice
-          tone="warning"
-          message="The PIN was not checked, as there was no network."
-        />
-      )}
+      <PinUnchecked order={job} />
       <CashToCollect job={job} />
       <JobFacts job={job} />
       <Divider />
