@@ -4,7 +4,12 @@ import {
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
-import {useCallback, type PropsWithChildren, type ReactNode} from 'react';
+import {
+  useCallback,
+  useMemo,
+  type PropsWithChildren,
+  type ReactNode,
+} from 'react';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import type {Tone} from '../theme/tones';
@@ -91,6 +96,17 @@ export function Sheet({
     </View>,
     open,
   );
+  // The modal's props keep their identity. Drawn again just as it finishes
+  // closing, it would leave its portal behind and never open again.
+  const body = useMemo(
+    () => (
+      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        {content}
+        <HomeBarSpace />
+      </BottomSheetScrollView>
+    ),
+    [content],
+  );
 
   return (
     <BottomSheetModal
@@ -110,10 +126,7 @@ export function Sheet({
       backdropComponent={backdrop}
       backgroundComponent={Ground}
       handleComponent={Handle}>
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        {content}
-        <HomeBarSpace />
-      </BottomSheetScrollView>
+      {body}
     </BottomSheetModal>
   );
 }

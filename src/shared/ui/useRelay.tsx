@@ -1,4 +1,4 @@
-import {useLayoutEffect, useState, type ReactNode} from 'react';
+import {useLayoutEffect, useMemo, useState, type ReactNode} from 'react';
 import {View} from 'react-native';
 import {createStore, useStore, type StoreApi} from 'zustand';
 
@@ -27,5 +27,5 @@ export function useRelay(content: ReactNode, live: boolean): ReactNode {
   useLayoutEffect(() => {
     store.setState(live ? {content, live} : {live});
   }, [store, content, live]);
-  return <Relay store={store} />;
+  return useMemo(() => <Relay store={store} />, [store]);
 }

@@ -2,8 +2,10 @@ import type {BottomSheetModal} from '@gorhom/bottom-sheet';
 import {NavigationContext} from '@react-navigation/native';
 import {
   use,
+  useCallback,
   useEffect,
   useEffectEvent,
+  useLayoutEffect,
   useRef,
   useState,
   type RefObject,
@@ -57,10 +59,14 @@ export function useSheetModal(wanted: Wanted): {
   onChange: (index: number) => void;
   onDismiss: () => void;
 } {
-  const {open, onClose} = wanted;
+  const {open} = wanted;
   const ref = useRef<BottomSheetModal>(null);
   const asked = useRef<'present' | 'dismiss' | null>(null);
   const [up, setUp] = useState(false);
+  const latest = useRef(wanted);
+  useLayoutEffect(() => {
+    latest.current = wanted;
+  });
   useWhileOpen(wanted);
 
   useEffect(() => {
@@ -74,20 +80,20 @@ export function useSheetModal(wanted: Wanted): {
     }
   }, [open, up]);
 
-  return {
-    ref,
-    onChange(index) {
-      if (index >= 0) {
-        setUp(true);
-      }
-    },
-    onDismiss() {
-      const byUser = asked.current === 'present';
-      asked.current = null;
-      setUp(false);
-      if (byUser && open) {
-        onClose();
-      }
-    },
-  };
+  const onChange = useCallback((index: number) => {
+    if (index >= 0) {
+      setUp(true);
+    }
+  }, []);
+
+  const onDismiss = useCallback(() => {
+    const byUser = asked.current === 'present';
+    asked.current = null;
+    setUp(false);
+    if (byUser && latest.current.open) {
+      latest.current.onClose();
+    }
+  }, []);
+
+  return {ref, onChange, onDismiss};
 }
