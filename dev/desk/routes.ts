@@ -1,6 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import {Hono} from 'hono';
-import {awaitsPickup} from '@domain/orders/lifecycle';
+import {nextStop} from '@domain/orders/eta';
 import type {Point} from '@domain/places/geo';
 import {isSimulated} from '../city/cast';
 import {isSimulating, simulate} from '../city/fleet';
@@ -23,13 +23,10 @@ const inbox: Sms[] = [];
 const gateway = new LocalGateway();
 const links = new Map<string, Link>();
 
-async function nextStop(providerId: string): Promise<Point | null> {
+async function nextStopOf(providerId: string): Promise<Point | null> {
   const orders = await find('orders', {providerId, open: true});
   const job = orders.find(order => order.service !== 'rental');
-  if (!job) {
-    return null;
-  }
-  return awaitsPickup(job) ? job.pickup : job.dropoff;
+  return job ? nextStop(job) : null;
 }
 
 const answers: Answers = {
@@ -72,7 +69,7 @@ const answers: Answers = {
     const {uid} = await localServer.auth.getUserByPhoneNumber(phone);
     return localServer.auth.createCustomToken(uid);
   },
-  nextStop,
+  nextStop: nextStopOf,
   decide,
   simulate,
 };
