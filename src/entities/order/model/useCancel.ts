@@ -4,7 +4,7 @@ import {cancellationFee} from '@domain/orders/cancellation';
 import type {Order} from '@domain/orders/order';
 import {serverNow} from '@/shared/clock/serverClock';
 import {call} from '@/shared/firebase/call';
-import {useLatestPing} from './latestPing';
+import {useKeptPings} from './latestPing';
 import {PROVIDER_NOUNS} from './words';
 
 function termsOf(order: Order, fee: Paise): string {
@@ -22,6 +22,14 @@ function termsOf(order: Order, fee: Paise): string {
     : `${why} It is added to your next order.`;
 }
 
+/** Reads the ping that tracking keeps, without drawing again at each one. */
+const feeNow = (order: Order): Paise =>
+  cancellationFee(
+    order,
+    useKeptPings.getState()[order.id]?.at ?? null,
+    serverNow(),
+  );
+
 interface Cancelling {
   asking: boolean;
   fee: Paise;
@@ -32,13 +40,10 @@ interface Cancelling {
 }
 
 export function useCancel(order: Order): Cancelling {
-  const ping = useLatestPing(order);
-  const feeNow = (): Paise =>
-    cancellationFee(order, ping?.at ?? null, serverNow());
   // The fee is fixed on asking, so that it can't rise under the customer's thumb.
   const [{asking, fee}, setQuestion] = useState({asking: false, fee: 0});
   const keep = (): void => setQuestion({asking: false, fee});
-  if (asking && feeNow() !== fee && order.open) {
+  if (asking && feeNow(order) !== fee && order.open) {
     keep();
   }
 
@@ -46,7 +51,7 @@ export function useCancel(order: Order): Cancelling {
     asking,
     fee,
     terms: termsOf(order, fee),
-    ask: () => setQuestion({asking: true, fee: feeNow()}),
+    ask: () => setQuestion({asking: true, fee: feeNow(order)}),
     keep,
     confirm: () => call('cancelOrder', {orderId: order.id, fee}),
   };

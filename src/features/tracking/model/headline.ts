@@ -1,14 +1,13 @@
 import type {Order, OrderStatus} from '@domain/orders/order';
-import {PROVIDER_NOUNS} from '@/entities/order/model/words';
 import type {Step} from '@/shared/ui/Steps';
 
-export function headlineOf({status, service, kind}: Order): string {
+export function headlineOf({status, service}: Order): string {
   if (status === 'in_progress') {
     return service === 'courier'
       ? 'Your parcel is on its way'
       : 'You are on your way';
   }
-  return `Your ${PROVIDER_NOUNS[kind]} ${status === 'arrived' ? 'has arrived' : 'is on the way'}`;
+  return `Your ${service === 'courier' ? 'courier' : 'driver'} ${status === 'arrived' ? 'has arrived' : 'is on the way'}`;
 }
 
 const STAGES: readonly OrderStatus[] = ['assigned', 'arrived', 'in_progress'];
