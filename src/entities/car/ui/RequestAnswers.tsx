@@ -21,12 +21,12 @@ export function RequestAnswers({request}: {request: Rental}): ReactNode {
 
   async function approve(): Promise<void> {
     await call('approveRental', {orderId: request.id});
-    toast(`${renter}’s rental is approved.`);
+    toast('Rental approved.');
   }
 
   async function decline(): Promise<void> {
     await call('declineRental', {orderId: request.id});
-    toast(`${renter}’s request is declined.`);
+    toast('Request declined.');
   }
 
   return (
