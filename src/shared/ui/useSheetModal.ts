@@ -10,8 +10,9 @@ import {
   useState,
   type RefObject,
 } from 'react';
-import {BackHandler, Keyboard, Platform} from 'react-native';
+import {Keyboard} from 'react-native';
 import {create} from 'zustand';
+import {useAndroidBack} from '../navigation/useAndroidBack';
 
 /** How many sheets are open, so that screen readers can skip what lies under them. */
 export const useOpenSheets = create(() => 0);
@@ -25,25 +26,21 @@ interface Wanted {
 /** Android's back button closes a sheet, and so does leaving its screen. */
 function useWhileOpen({open, locked, onClose}: Wanted): void {
   const navigation = use(NavigationContext);
-  const leave = useEffectEvent(() => {
+  function close(): void {
     if (!locked) {
       onClose();
     }
-    return true;
-  });
+  }
+  const leave = useEffectEvent(close);
+  useAndroidBack(close, open);
 
   useEffect(() => {
     if (!open) {
       return;
     }
-    const back =
-      Platform.OS === 'android'
-        ? BackHandler.addEventListener('hardwareBackPress', () => leave())
-        : null;
     const stopWatchingScreen = navigation?.addListener('blur', () => leave());
     useOpenSheets.setState(count => count + 1);
     return () => {
-      back?.remove();
       stopWatchingScreen?.();
       useOpenSheets.setState(count => count - 1);
     };

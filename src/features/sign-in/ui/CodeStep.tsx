@@ -1,6 +1,7 @@
-import {useEffect, type ReactNode} from 'react';
-import {BackHandler, Platform, View} from 'react-native';
+import type {ReactNode} from 'react';
+import {View} from 'react-native';
 import {formatPhone} from '@domain/input/phone';
+import {useAndroidBack} from '@/shared/navigation/useAndroidBack';
 import {Button} from '@/shared/ui/Button';
 import {Screen} from '@/shared/ui/Screen';
 import {Text} from '@/shared/ui/Text';
@@ -12,15 +13,7 @@ import {CodeBoxes} from './CodeBoxes';
 export function CodeStep(sent: SentCode): ReactNode {
   const {phone, changeNumber} = sent;
   const entry = useCodeEntry(sent);
-
-  useEffect(() => {
-    if (Platform.OS !== 'android') return;
-    const back = BackHandler.addEventListener('hardwareBackPress', () => {
-      changeNumber();
-      return true;
-    });
-    return () => back.remove();
-  }, [changeNumber]);
+  useAndroidBack(changeNumber);
 
   return (
     <Screen
