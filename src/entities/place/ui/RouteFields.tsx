@@ -1,4 +1,4 @@
-import type {ReactNode} from 'react';
+import {useLayoutEffect, useRef, type ReactNode} from 'react';
 import {Pressable, View} from 'react-native';
 import type {AddressedPlace} from '@domain/places/place';
 import {Card} from '@/shared/ui/Card';
@@ -77,6 +77,12 @@ export function RouteFields({
 }: Props): ReactNode {
   const pick = usePlacePicker();
   const ends = {pickup, dropoff};
+  // The other end may change while the picker is open, as when a GPS fix arrives.
+  const latest = useRef(ends);
+  useLayoutEffect(() => {
+    latest.current = ends;
+  });
+
   const propsOf = (end: End): EndProps => ({
     end,
     label: labels[end],
@@ -85,7 +91,7 @@ export function RouteFields({
     onPress: () =>
       pick(
         {title: labels[end], current: ends[end], near: pickup ?? dropoff},
-        place => onChange({...ends, [end]: place}),
+        place => onChange({...latest.current, [end]: place}),
       ),
   });
 
