@@ -171,3 +171,32 @@ test('a restart opens signed in on the same order, with no network too, and then
   await phone.setNetwork('on');
   await expect(shown(page, 'Your driver has arrived')).toBeVisible();
 });
+
+test('back from the background, where its connection died unnoticed, the app shows the present status', async ({
+  people,
+  orders,
+  openPhone,
+}) => {
+  const [asha, ravi] = await Promise.all([people.customer(), people.driver()]);
+  const orderId = await orders.job(asha, ravi);
+  const phone = await openPhone(asha);
+  const {page} = phone;
+  const become = (state: 'hidden' | 'visible') =>
+    page.evaluate(value => {
+      Object.defineProperty(document, 'visibilityState', {
+        value,
+        configurable: true,
+      });
+      document.dispatchEvent(new Event('visibilitychange'));
+    }, state);
+  await button(page, /Assigned/).click();
+
+  await become('hidden');
+  await phone.setNetwork('silent');
+  await orders.advance(ravi, orderId, 'in_progress');
+  await expect(shown(page, 'Your driver is on the way')).toBeVisible();
+  await phone.setNetwork('on');
+  await become('visible');
+
+  await expect(shown(page, 'You are on your way')).toBeVisible();
+});
