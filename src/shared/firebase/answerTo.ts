@@ -11,13 +11,14 @@ const LOST = 20 * SECOND;
 /** Makes a Firestore request fail as `call` does. Left alone, it would wait for ever. */
 export async function answerTo<Answer>(
   request: () => Promise<Answer>,
+  extraTime = 0,
 ): Promise<Answer> {
   if (!isOnline()) {
     throw new Unreachable();
   }
   const late = setTimeout(connection.check, LATE);
   try {
-    return await withTimeout(request, LOST);
+    return await withTimeout(request, LOST + extraTime);
   } catch (error) {
     if (isDenied(error)) {
       throw new Refusal('forbidden', 'Your account isn’t allowed to do that.');

@@ -25,7 +25,7 @@ export type Item<Kind extends ItemKind = ItemKind> = {
 /** What goes in one request: several pings, or one item of another kind. */
 export type Batch = [Item, ...Item[]];
 
-export const PINGS_PER_BATCH = 400;
+export const PINGS_PER_BATCH = 200;
 /** Nearly three hours of them. Android can't read back a stored value past 2 MB. */
 export const MOST_PINGS = 2000;
 

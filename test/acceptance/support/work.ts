@@ -1,8 +1,6 @@
 import {expect, type Page} from '@playwright/test';
+import {button} from './booking';
 import type {Phone} from './phone';
-
-export const button = (page: Page, name: string) =>
-  page.getByRole('button', {name, exact: true});
 
 export const onlineSwitch = (page: Page) =>
   page.getByRole('switch', {name: /^Online/});
