@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useState, type ReactNode} from 'react';
 import {View} from 'react-native';
 import type {Order} from '@domain/orders/order';
-import {ports} from '@/shared/ports/ports';
+import {callForHelp} from '@/shared/actions/callForHelp';
 import {ConfirmSheet} from '@/shared/ui/ConfirmSheet';
 import {IconButton} from '@/shared/ui/IconButton';
 import {Notice} from '@/shared/ui/Notice';
@@ -59,7 +59,7 @@ export function JobHelp({job, returning, setReturning}: Props): ReactNode {
             tone="danger"
             title="Call 112"
             subtitle="Police, ambulance or fire"
-            onPress={() => ports().handset.dial('112')}
+            onPress={callForHelp}
           />
         </View>
       </Sheet>
