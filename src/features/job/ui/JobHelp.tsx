@@ -57,9 +57,9 @@ export function JobHelp({job, returning, setReturning}: Props): ReactNode {
           <Row
             icon="phone-alert"
             tone="danger"
-            title="Call 112"
+            title={callForHelp.label}
             subtitle="Police, ambulance or fire"
-            onPress={callForHelp}
+            onPress={callForHelp.onPress}
           />
         </View>
       </Sheet>
