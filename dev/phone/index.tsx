@@ -4,13 +4,12 @@ import {App} from '@/app/App';
 import {devicePorts} from '@/device/devicePorts';
 import type {Ports} from '@/shared/ports/ports';
 import {name} from '../../app.json';
-import {FIREBASE_OPTIONS} from '../emulators/addresses';
-import {connectEmulators} from '../emulators/connectEmulators';
+import {emulatorBackend} from '../emulators/emulatorBackend';
 import {notifier} from './notifier';
 
 const ports: Ports = {
   ...devicePorts,
-  backend: {options: FIREBASE_OPTIONS, connect: connectEmulators},
+  backend: emulatorBackend(),
   notifier,
 };
 

@@ -1,6 +1,5 @@
 import type {Backend, FirebaseServices} from '@/shared/ports/ports';
-import {FIREBASE_OPTIONS} from '../../emulators/addresses';
-import {connectEmulators} from '../../emulators/connectEmulators';
+import {emulatorBackend} from '../../emulators/emulatorBackend';
 import {thisPhone} from '../phoneAddress';
 
 let announceStart: (services: FirebaseServices) => void;
@@ -10,11 +9,14 @@ export const started = new Promise<FirebaseServices>(resolve => {
   announceStart = resolve;
 });
 
+const emulators = emulatorBackend(thisPhone().link);
+
 export const backend: Backend = {
+  ...emulators,
   // Auth files a sign-in under the API key, so each phone in a tab gets its own.
-  options: {...FIREBASE_OPTIONS, apiKey: thisPhone().id},
+  options: {...emulators.options, apiKey: thisPhone().id},
   connect(services) {
-    connectEmulators(services, thisPhone().link);
+    emulators.connect(services);
     announceStart(services);
   },
 };

@@ -11,6 +11,7 @@ import {Unreachable} from '../actions/failure';
 import {setClock} from '../clock/serverClock';
 import {connection} from '../connectivity/connectivity';
 import {firebase} from './client';
+import {postWithProgress} from './postWithProgress';
 
 const timeoutOf = (name: CallableName): number =>
   name === 'uploadPhoto' ? 5 * MINUTE : 25 * SECOND;
@@ -19,18 +20,27 @@ const timeoutOf = (name: CallableName): number =>
 export async function call<Name extends CallableName>(
   name: Name,
   input: Input<Name>,
+  onProgress?: (share: number) => void,
 ): Promise<Reply<Name>> {
   const {auth, functions} = firebase();
-  const ask = httpsCallable<Input<Name>, Envelope<Name>>(functions, name, {
-    timeout: timeoutOf(name),
-  });
+  const timeout = timeoutOf(name);
   try {
     // When a token can't be renewed the SDK calls without one, which would turn
     // a weak network into a refusal.
     await auth.authStateReady();
-    await auth.currentUser?.getIdToken();
+    const token = await auth.currentUser?.getIdToken();
     const askedAt = Date.now();
-    const {data} = await ask(input);
+    const {data} = onProgress
+      ? await postWithProgress<Envelope<Name>>({
+          name,
+          data: input,
+          token,
+          timeout,
+          onProgress,
+        })
+      : await httpsCallable<Input<Name>, Envelope<Name>>(functions, name, {
+          timeout,
+        })(input);
     setClock(data.now, askedAt, Date.now());
     return data.reply;
   } catch (error) {

@@ -25,6 +25,8 @@ export interface Backend {
   options: FirebaseOptions;
   /** Runs once before any request, for an entry that serves Firebase elsewhere. */
   connect?: (services: FirebaseServices) => void;
+  /** Where such an entry serves the callables. */
+  functionsUrl?: string;
 }
 
 export interface NetworkPort {

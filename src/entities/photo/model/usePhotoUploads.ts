@@ -20,6 +20,8 @@ interface Options {
 export interface Upload {
   key: string;
   dataUrl: string;
+  /** How much has been sent, from 0 to 1. */
+  progress: number;
   /** Null while it is on its way. */
   error: string | null;
 }
@@ -63,15 +65,19 @@ export function usePhotoUploads({
   const drop = (key: string): void =>
     setUnsent(all => all.filter(each => each.key !== key));
 
-  const setError = (key: string, error: string | null): void =>
+  const update = (key: string, change: Partial<Upload>): void =>
     setUnsent(all =>
-      all.map(each => (each.key === key ? {...each, error} : each)),
+      all.map(each => (each.key === key ? {...each, ...change} : each)),
     );
 
   async function send({key, dataUrl}: Upload): Promise<void> {
     const wanted = (): boolean => !removed.current.has(key);
     if (wanted()) {
-      await call('uploadPhoto', {photoKey: key, purpose, orderId, dataUrl});
+      await call(
+        'uploadPhoto',
+        {photoKey: key, purpose, orderId, dataUrl},
+        progress => update(key, {progress}),
+      );
     }
     if (wanted()) {
       setKeys([...latest.current.keys, key].slice(-most));
@@ -80,10 +86,10 @@ export function usePhotoUploads({
   }
 
   function enqueue(upload: Upload): void {
-    setError(upload.key, null);
+    update(upload.key, {progress: 0, error: null});
     queue.current = queue.current
       .then(() => send(upload))
-      .catch(error => setError(upload.key, messageOf(error)));
+      .catch(error => update(upload.key, {error: messageOf(error)}));
   }
 
   const room = most - unsent.length - (most === 1 ? 0 : keys.length);
@@ -101,6 +107,7 @@ export function usePhotoUploads({
       const added = picked.photos.map(dataUrl => ({
         key: uuid(),
         dataUrl,
+        progress: 0,
         error: null,
       }));
       setFault(picked.fault);

@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
 import {Image, View} from 'react-native';
 import {IconButton} from '@/shared/ui/IconButton';
-import {Spinner} from '@/shared/ui/Spinner';
+import {ProgressBar} from '@/shared/ui/ProgressBar';
 import {Text} from '@/shared/ui/Text';
 import type {PhotoUploads, Upload} from '../model/usePhotoUploads';
 
@@ -29,9 +29,9 @@ export function UnsentPhoto({upload, uploads}: Props): ReactNode {
           />
         </>
       ) : (
-        <View className="flex-1 flex-row items-center gap-2">
-          <Spinner />
+        <View className="flex-1 gap-2">
           <Text variant="label">Uploading…</Text>
+          <ProgressBar label="Upload" value={upload.progress} />
         </View>
       )}
       <IconButton
