@@ -1,10 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
 import {useRef} from 'react';
-import type {Booking} from '@domain/contract/booking';
 import {formatRupees} from '@domain/money';
 import type {Order} from '@domain/orders/order';
+import {bookingOf} from '@/entities/order/model/bookingOf';
 import {draftFromOrder} from '@/entities/order/model/draftFromOrder';
-import {useCourierDraft, useTaxiDraft} from '@/entities/order/model/drafts';
 import {placeDraft} from '@/entities/order/model/placeDraft';
 import {isRefusal} from '@/shared/actions/failure';
 import {call} from '@/shared/firebase/call';
@@ -27,9 +26,10 @@ export function useRebook(order: Order): Action {
   }
 
   async function repeat(): Promise<void> {
-    const form = await draftFromOrder(order);
-    const draft = form === 'Taxi' ? useTaxiDraft : useCourierDraft;
-    const booking = draft.getState() as Booking;
+    const [form, booking] = await Promise.all([
+      draftFromOrder(order),
+      bookingOf(order),
+    ]);
     try {
       const orderId = (placed.current ??= await placeDraft(booking, total));
       const {outcome} = await call('payOrder', {orderId, method, total});
