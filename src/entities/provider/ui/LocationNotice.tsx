@@ -7,7 +7,7 @@ const WORDS: Record<PositionFault, {title: string; message: string}> = {
   denied: {
     title: 'Chowk needs your location',
     message:
-      'It finds jobs near you and shows customers where you are. Allow location in your phone’s settings.',
+      'It finds jobs near you and shows customers where you are. Allow precise location in your phone’s settings.',
   },
   off: {
     title: 'Location is switched off',

@@ -26,7 +26,11 @@ export function LocationNotice({fault, instead}: Props): ReactNode {
       tone="warning"
       icon="crosshairs-off"
       title={TITLES[fault]}
-      message={instead}
+      message={
+        fault === 'denied'
+          ? `${instead} Or allow precise location in settings.`
+          : instead
+      }
       action={fault === 'unavailable' ? undefined : settings}
     />
   );
