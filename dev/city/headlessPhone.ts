@@ -1,29 +1,20 @@
 import {randomUUID} from 'node:crypto';
 import {deleteApp, initializeApp} from 'firebase/app';
+import {getAuth, signInWithCustomToken} from 'firebase/auth';
 import {
-  connectAuthEmulator,
-  getAuth,
-  signInWithCustomToken,
-} from 'firebase/auth';
-import {
-  connectFirestoreEmulator,
   doc,
   getFirestore,
   onSnapshot,
   setDoc,
   setLogLevel,
 } from 'firebase/firestore';
-import {
-  connectFunctionsEmulator,
-  getFunctions,
-  httpsCallable,
-} from 'firebase/functions';
+import {getFunctions, httpsCallable} from 'firebase/functions';
 import {REGION, type Envelope} from '@domain/contract/callables';
 import type {Offer} from '@domain/orders/offer';
 import type {LocationPing} from '@domain/orders/ping';
 import {fromStored, toStored} from '@domain/records/stored';
 import {askDesk} from '../desk/client';
-import {FIREBASE_OPTIONS, HOST, PORTS, urlOf} from '../emulators/addresses';
+import {emulatorBackend} from '../emulators/emulatorBackend';
 import type {Call} from './people';
 
 /** Reaches Firebase as the app does: through its SDK, signed in, under the rules. */
@@ -39,13 +30,12 @@ export interface HeadlessPhone {
 setLogLevel('silent');
 
 export async function headlessPhone(phone: string): Promise<HeadlessPhone> {
-  const app = initializeApp(FIREBASE_OPTIONS, randomUUID());
+  const backend = emulatorBackend();
+  const app = initializeApp(backend.options, randomUUID());
   const auth = getAuth(app);
   const db = getFirestore(app);
   const functions = getFunctions(app, REGION);
-  connectAuthEmulator(auth, urlOf('auth'), {disableWarnings: true});
-  connectFirestoreEmulator(db, HOST, PORTS.firestore);
-  connectFunctionsEmulator(functions, HOST, PORTS.functions);
+  backend.connect({auth, db, functions});
   const token = await askDesk('signInToken', phone);
   const {uid} = (await signInWithCustomToken(auth, token)).user;
 

@@ -1,5 +1,5 @@
 import type {Paise} from '../money';
-import type {Size} from '../orders/order';
+import type {Order, Size} from '../orders/order';
 import type {VehicleClass} from '../providers/vehicle';
 import type {FarePart} from './fare';
 import type {Route} from './route';
@@ -16,3 +16,9 @@ export interface Price {
 export interface Quote extends Route {
   prices: Price[];
 }
+
+/** Which of a quote's prices is this order's. */
+export const choiceOf = ({
+  size,
+  vehicleClass,
+}: Partial<Order>): Price['choice'] => size ?? vehicleClass ?? 'car';

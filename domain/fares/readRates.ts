@@ -1,4 +1,4 @@
-import type {Parsed} from '../input/parsed';
+import {accepted, refused, type Parsed} from '../input/parsed';
 import {readNumber} from '../operator/slips';
 import {STARTING_RATES, type Rates} from './rates';
 
@@ -39,7 +39,5 @@ export function readRates(record: Record<string, unknown>): Parsed<Rates> {
     }
     rates[field] = value ?? 0;
   }
-  return problems.length > 0
-    ? {ok: false, reason: problems.join(' ')}
-    : {ok: true, value: rates};
+  return problems.length > 0 ? refused(problems.join(' ')) : accepted(rates);
 }

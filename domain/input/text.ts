@@ -3,7 +3,7 @@
  * U+200C and U+200D are not here: they change how Indian scripts are spelt.
  */
 const INVISIBLE =
-  // eslint-disable-next-line no-control-regex
+  // eslint-disable-next-line no-control-regex -- they are what it removes
   /[\x00-\x08\x0E-\x1F\x7F-\x9F\xAD\u061C\u200B\u200E\u200F\u202A-\u202E\u2060-\u2069\uFEFF]/g;
 
 /** Half an emoji, as a field's length limit leaves it. It can't be stored as UTF-8. */

@@ -1,6 +1,6 @@
 import type {FarePart} from '../fares/fare';
 import type {Rates} from '../fares/rates';
-import type {Paise} from '../money';
+import {providerShare, type Paise} from '../money';
 import type {AddressedPlace, Place} from '../places/place';
 import type {ProviderKind} from '../providers/provider';
 import type {Vehicle, VehicleClass} from '../providers/vehicle';
@@ -209,3 +209,7 @@ export function sideOf(order: Order, userId: string): Side | null {
 
 export const otherSide = (side: Side): Side =>
   side === 'customer' ? 'provider' : 'customer';
+
+/** What the provider gets once the order is completed. */
+export const earningsOf = (order: Order): Paise =>
+  providerShare(order.fareEstimate);

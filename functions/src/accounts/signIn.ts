@@ -2,6 +2,7 @@ import {createHmac, timingSafeEqual} from 'node:crypto';
 import type {UserRecord} from 'firebase-admin/auth';
 import {UNRATED} from '@domain/accounts/rating';
 import {Refusal} from '@domain/contract/refusal';
+import {CODE_DIGITS} from '@domain/input/code';
 import {LIMITS, TIMES} from '@domain/limits';
 import {counted} from '@domain/words';
 import {atomically} from '../core/atomically';
@@ -23,7 +24,7 @@ export const requestCode: Handler<'requestCode'> = async (
     throw new Refusal('not_set_up', 'Chowk can’t send sign-in codes yet.');
   }
   const id = keyedHash(server, phone);
-  const code = randomDigits(6);
+  const code = randomDigits(CODE_DIGITS);
   const sentAt = await atomically(server, async work => {
     await keepPace(work, 'codes', id);
     await Promise.all([

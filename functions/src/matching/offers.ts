@@ -1,8 +1,7 @@
 import {pick, round} from 'es-toolkit';
 import {TIMES} from '@domain/limits';
-import {providerShare} from '@domain/money';
 import {OFFERED_FIELDS} from '@domain/orders/offer';
-import type {Order} from '@domain/orders/order';
+import {earningsOf, type Order} from '@domain/orders/order';
 import {profileId, type ProviderProfile} from '@domain/providers/provider';
 import type {Work} from '../core/work';
 import {updatePresence} from '../providers/presence';
@@ -21,7 +20,7 @@ export function makeOffer(
     id: profile.userId,
     orderId: order.id,
     metresToPickup: round(metres),
-    earnings: providerShare(order.fareEstimate),
+    earnings: earningsOf(order),
     expiresAt,
   });
   work.change('orders', order, {

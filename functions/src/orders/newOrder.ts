@@ -1,6 +1,7 @@
 import {omit, pick, round} from 'es-toolkit';
 import type {User} from '@domain/accounts/user';
 import type {Booking} from '@domain/contract/booking';
+import {choiceOf} from '@domain/fares/quote';
 import {TIMES} from '@domain/limits';
 import {
   SERVED_BY,
@@ -138,7 +139,7 @@ export async function newOrder(
     service === 'rental'
       ? await rentalParticulars(work, booking)
       : tripParticulars(booking);
-  const chosen = particulars.size ?? particulars.vehicleClass ?? 'car';
+  const chosen = choiceOf(particulars);
   const price = priced.prices.find(({choice}) => choice === chosen);
   if (!price) {
     throw new Error(`A ${service} quote has no price for ${chosen}.`);

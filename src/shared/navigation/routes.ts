@@ -4,6 +4,7 @@ import type {
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 import type {ProviderKind} from '@domain/providers/provider';
+import type {Stage} from '@domain/rentals/rental';
 import type {PlaceRoutes} from './placeRoutes';
 
 /** The drawer lists those of these that belong to the current role. */
@@ -37,7 +38,7 @@ export type StackRoutes = PlaceRoutes & {
   Rating: {orderId: string};
   Chat: {orderId: string};
   Report: {orderId: string};
-  Inspection: {orderId: string; stage: 'handover' | 'return'};
+  Inspection: {orderId: string; stage: Stage};
   CarEditor: {carId?: string};
   Onboarding: {kind: ProviderKind};
   SavedPlaces: undefined;

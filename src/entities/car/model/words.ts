@@ -44,9 +44,3 @@ export const formatFuel = (percent: number): string =>
 
 export const formatKm = (km: number): string =>
   `${km.toLocaleString('en-IN')} km`;
-
-export const optionsOf = <Value extends string>(
-  values: readonly Value[],
-  names: Record<Value, string>,
-): {value: Value; label: string}[] =>
-  values.map(value => ({value, label: names[value]}));

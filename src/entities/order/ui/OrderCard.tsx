@@ -1,8 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
 import type {PropsWithChildren, ReactNode} from 'react';
 import {Pressable, View} from 'react-native';
-import {formatRupees, providerShare} from '@domain/money';
-import {SERVICE_NAMES, sideOf, type Order} from '@domain/orders/order';
+import {formatRupees} from '@domain/money';
+import {earningsOf, SERVICE_NAMES, type Order} from '@domain/orders/order';
 import {formatMoment, MINUTE} from '@domain/time';
 import {useUid} from '@/entities/account/model/account';
 import {useNow} from '@/shared/clock/useNow';
@@ -10,13 +10,13 @@ import {Badge} from '@/shared/ui/Badge';
 import {Card} from '@/shared/ui/Card';
 import {IconTile} from '@/shared/ui/IconTile';
 import {Text} from '@/shared/ui/Text';
-import {counted} from '@domain/words';
-import {useUnreadCount} from '../model/chat';
 import {useWithTakenSteps} from '../model/jobProgress';
 import {routeOf} from '../model/routeOf';
+import {useSide} from '../model/useSide';
 import {paymentWords, statusWords} from '../model/words';
 import {RouteSummary} from './RouteSummary';
 import {SERVICE_ICONS} from './serviceIcons';
+import {UnreadBadge} from './UnreadBadge';
 
 /** The one card of every list. It opens its order; its children are further actions. */
 export function OrderCard({
@@ -27,8 +27,7 @@ export function OrderCard({
   const uid = useUid();
   const now = useNow(MINUTE);
   const order = useWithTakenSteps(stored);
-  const unread = useUnreadCount(order);
-  const side = sideOf(order, uid) ?? 'provider';
+  const side = useSide(order);
   const status = statusWords(order, side, now);
   const fellThrough = !order.open && order.status !== 'completed';
 
@@ -60,7 +59,7 @@ export function OrderCard({
               </Text>
               {side === 'provider' && !fellThrough && (
                 <Text variant="label" tone="success">
-                  You earn {formatRupees(providerShare(order.fareEstimate))}
+                  You earn {formatRupees(earningsOf(order))}
                 </Text>
               )}
             </View>
@@ -80,13 +79,7 @@ export function OrderCard({
             icon={order.payMethod === 'cash' ? 'cash' : 'credit-card-outline'}
             {...paymentWords(order, side)}
           />
-          {unread > 0 && (
-            <Badge
-              icon="message-text"
-              tone="brand"
-              label={counted(unread, 'new message')}
-            />
-          )}
+          <UnreadBadge order={order} />
         </View>
       </Pressable>
       {children}

@@ -2,15 +2,15 @@ import type {ReactNode} from 'react';
 import {View} from 'react-native';
 import {formatRating} from '@domain/accounts/rating';
 import {formatPlate} from '@domain/input/plate';
-import type {Order} from '@domain/orders/order';
+import {otherSide, type Order} from '@domain/orders/order';
 import {CLASS_NAMES, type Vehicle} from '@domain/providers/vehicle';
-import {useUid} from '@/entities/account/model/account';
 import {VehicleArt} from '@/shared/ui/art/VehicleArt';
 import {Avatar} from '@/shared/ui/Avatar';
 import {Icon} from '@/shared/ui/Icon';
 import {Text} from '@/shared/ui/Text';
 import {useContacts} from '../model/contacts';
 import {isUnderWay} from '../model/stages';
+import {useSide} from '../model/useSide';
 import {partyName, sideName} from '../model/words';
 import {CallButton} from './CallButton';
 import {ChatButton} from './ChatButton';
@@ -31,7 +31,7 @@ function VehicleLine({vehicle}: {vehicle: Vehicle}): ReactNode {
 
 /** The person on the other side of an order, and the ways to reach them while it lasts. */
 export function PersonCard({order}: {order: Order}): ReactNode {
-  const side = order.customerId === useUid() ? 'provider' : 'customer';
+  const side = otherSide(useSide(order));
   const reachable = isUnderWay(order);
   const phone = useContacts(reachable ? order : null)?.[`${side}Phone`];
   const person = order[side];

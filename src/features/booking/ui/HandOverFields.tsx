@@ -2,16 +2,14 @@ import type {ReactNode} from 'react';
 import {DELIVERY_PREF_NAMES, DELIVERY_PREFS} from '@domain/orders/order';
 import {Card} from '@/shared/ui/Card';
 import {FormField} from '@/shared/ui/FormField';
+import {optionsOf} from '@/shared/ui/optionsOf';
 import {Row} from '@/shared/ui/Row';
 import {Section} from '@/shared/ui/Section';
 import {Segments} from '@/shared/ui/Segments';
 import {Toggle} from '@/shared/ui/Toggle';
 import type {CourierForm} from '../model/useCourierForm';
 
-const PREFS = DELIVERY_PREFS.map(value => ({
-  value,
-  label: DELIVERY_PREF_NAMES[value],
-}));
+const PREFS = optionsOf(DELIVERY_PREFS, DELIVERY_PREF_NAMES);
 
 export function HandOverFields({
   values,

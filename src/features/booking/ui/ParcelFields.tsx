@@ -8,12 +8,13 @@ import {
 } from '@domain/orders/order';
 import {ChoiceCards} from '@/shared/ui/ChoiceCards';
 import {ChoiceChips} from '@/shared/ui/ChoiceChips';
+import {optionsOf} from '@/shared/ui/optionsOf';
 import {Section} from '@/shared/ui/Section';
 import {figureOf} from '../model/prices';
 import type {CourierForm} from '../model/useCourierForm';
 import {ParcelArt} from './ParcelArt';
 
-const ITEMS = ITEM_TYPES.map(value => ({value, label: ITEM_NAMES[value]}));
+const ITEMS = optionsOf(ITEM_TYPES, ITEM_NAMES);
 
 const LIKENESSES: Record<Size, string> = {
   S: 'Like a book',

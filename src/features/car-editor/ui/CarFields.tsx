@@ -9,11 +9,11 @@ import {
 import {
   CATEGORY_NAMES,
   FUEL_NAMES,
-  optionsOf,
   TRANSMISSION_NAMES,
 } from '@/entities/car/model/words';
 import {ChoiceChips} from '@/shared/ui/ChoiceChips';
 import {FormField} from '@/shared/ui/FormField';
+import {optionsOf} from '@/shared/ui/optionsOf';
 import {Stepper} from '@/shared/ui/Stepper';
 import {LABELS, type CarField} from '../model/labels';
 import type {CarControl} from '../model/useCarEditor';

@@ -3,11 +3,10 @@ import type {ReactNode} from 'react';
 import {View} from 'react-native';
 import {SERVICE_NAMES, type Order} from '@domain/orders/order';
 import type {Instant} from '@domain/time';
-import {counted} from '@domain/words';
-import {useUnreadCount} from '@/entities/order/model/chat';
 import {routeOf} from '@/entities/order/model/routeOf';
 import {statusWords} from '@/entities/order/model/words';
 import {SERVICE_ICONS} from '@/entities/order/ui/serviceIcons';
+import {UnreadBadge} from '@/entities/order/ui/UnreadBadge';
 import {Badge} from '@/shared/ui/Badge';
 import {Card} from '@/shared/ui/Card';
 import {Icon} from '@/shared/ui/Icon';
@@ -21,7 +20,6 @@ interface Props {
 
 export function ActiveOrderBanner({order, now}: Props): ReactNode {
   const navigation = useNavigation();
-  const unread = useUnreadCount(order);
   const {label, tone, detail} = statusWords(order, 'customer', now);
   const subject = order.dropoff
     ? `${SERVICE_NAMES[order.service]} to ${order.dropoff.label}`
@@ -43,13 +41,7 @@ export function ActiveOrderBanner({order, now}: Props): ReactNode {
         </Text>
         <View className="flex-row flex-wrap gap-2 pt-1">
           <Badge label={label} tone={tone} />
-          {unread > 0 && (
-            <Badge
-              icon="message-text"
-              tone="brand"
-              label={counted(unread, 'new message')}
-            />
-          )}
+          <UnreadBadge order={order} />
         </View>
       </View>
       <Icon name="chevron-right" tone="outline" />

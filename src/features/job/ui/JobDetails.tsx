@@ -1,6 +1,6 @@
 import type {ReactNode} from 'react';
-import {formatRupees, providerShare} from '@domain/money';
-import type {Order, OrderContacts} from '@domain/orders/order';
+import {formatRupees} from '@domain/money';
+import {earningsOf, type Order, type OrderContacts} from '@domain/orders/order';
 import {CallButton} from '@/entities/order/ui/CallButton';
 import {JobFacts} from '@/entities/order/ui/JobFacts';
 import {PersonCard} from '@/entities/order/ui/PersonCard';
@@ -42,11 +42,7 @@ export function JobDetails({job, contacts}: Props): ReactNode {
         pickupAddress={contacts?.pickupAddress}
         dropoffAddress={contacts?.dropoffAddress}
       />
-      <FactRow
-        strong
-        label="You earn"
-        value={formatRupees(providerShare(job.fareEstimate))}
-      />
+      <FactRow strong label="You earn" value={formatRupees(earningsOf(job))} />
     </>
   );
 }

@@ -1,7 +1,7 @@
 import {StackActions, useNavigation} from '@react-navigation/native';
 import type {ComponentProps, ReactNode} from 'react';
-import {formatRupees, providerShare} from '@domain/money';
-import type {Order} from '@domain/orders/order';
+import {formatRupees} from '@domain/money';
+import {earningsOf, type Order} from '@domain/orders/order';
 import {statusWords} from '@/entities/order/model/words';
 import {UnsentNotice} from '@/entities/order/ui/UnsentNotice';
 import {serverNow} from '@/shared/clock/serverClock';
@@ -23,7 +23,7 @@ function outcomeOf(job: Order | null): ComponentProps<typeof EmptyState> {
         icon: 'check-decagram',
         tone: 'success',
         title: 'Job finished',
-        message: `You earned ${formatRupees(providerShare(job.fareEstimate))}.`,
+        message: `You earned ${formatRupees(earningsOf(job))}.`,
       }
     : {
         icon: 'close-circle-outline',

@@ -1,5 +1,6 @@
 import {partition, sumBy} from 'es-toolkit';
-import {providerShare, type Paise} from '@domain/money';
+import type {Paise} from '@domain/money';
+import {earningsOf} from '@domain/orders/order';
 import type {RentalCar} from '@domain/rentals/car';
 import {nextMeeting, type Rental} from '@domain/rentals/rental';
 import {dayOf, MINUTE} from '@domain/time';
@@ -29,7 +30,7 @@ export function useOwnerHome(): OwnerHome {
     requests,
     today,
     later,
-    booked: sumBy(approved, rental => providerShare(rental.fareEstimate)),
+    booked: sumBy(approved, earningsOf),
     cars: useOwnCars().data,
   };
 }

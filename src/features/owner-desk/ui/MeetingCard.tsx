@@ -2,12 +2,11 @@ import type {ReactNode} from 'react';
 import {View} from 'react-native';
 import {nextMeeting, type Rental} from '@domain/rentals/rental';
 import {dayOf, formatMoment, MINUTE} from '@domain/time';
-import {counted} from '@domain/words';
 import {STAGE_NAMES} from '@/entities/car/model/words';
 import {InspectButton} from '@/entities/car/ui/InspectButton';
 import {RentedCar} from '@/entities/car/ui/RentedCar';
-import {useUnreadCount} from '@/entities/order/model/chat';
 import {partyName} from '@/entities/order/model/words';
+import {UnreadBadge} from '@/entities/order/ui/UnreadBadge';
 import {useNow} from '@/shared/clock/useNow';
 import {Badge} from '@/shared/ui/Badge';
 import {Text} from '@/shared/ui/Text';
@@ -15,7 +14,6 @@ import {RentalCard} from './RentalCard';
 
 export function MeetingCard({rental}: {rental: Rental}): ReactNode {
   const now = useNow(MINUTE);
-  const unread = useUnreadCount(rental);
   const {stage, at} = nextMeeting(rental);
   return (
     <RentalCard
@@ -30,13 +28,7 @@ export function MeetingCard({rental}: {rental: Rental}): ReactNode {
           label={`${STAGE_NAMES[stage]}: ${formatMoment(at, now)}`}
         />
         {at < now && <Badge tone="warning" label="Overdue" />}
-        {unread > 0 && (
-          <Badge
-            icon="message-text"
-            tone="brand"
-            label={counted(unread, 'new message')}
-          />
-        )}
+        <UnreadBadge order={rental} />
       </View>
     </RentalCard>
   );

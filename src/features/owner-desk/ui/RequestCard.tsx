@@ -1,7 +1,8 @@
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
 import {formatRating} from '@domain/accounts/rating';
-import {formatRupees, providerShare} from '@domain/money';
+import {formatRupees} from '@domain/money';
+import {earningsOf} from '@domain/orders/order';
 import type {Rental} from '@domain/rentals/rental';
 import {PeriodSummary} from '@/entities/car/ui/PeriodSummary';
 import {RentedCar} from '@/entities/car/ui/RentedCar';
@@ -35,9 +36,7 @@ export function RequestCard({rental}: {rental: Rental}): ReactNode {
       <View className="flex-row flex-wrap items-center justify-between gap-2">
         <Text variant="caption">
           You earn{' '}
-          <Text variant="figure">
-            {formatRupees(providerShare(rental.fareEstimate))}
-          </Text>
+          <Text variant="figure">{formatRupees(earningsOf(rental))}</Text>
         </Text>
         <TimeLeft request={rental} />
       </View>

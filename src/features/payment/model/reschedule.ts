@@ -1,3 +1,4 @@
+import {choiceOf} from '@domain/fares/quote';
 import type {LaterTimes} from '@domain/orders/lapsedSlot';
 import type {Order} from '@domain/orders/order';
 import {bookingOf} from '@/entities/order/model/bookingOf';
@@ -11,7 +12,7 @@ export async function reschedule(
 ): Promise<void> {
   const booking = {...(await bookingOf(order)), ...times};
   const {prices} = await call('quote', {orderId: order.id, trip: booking});
-  const chosen = order.size ?? order.vehicleClass ?? 'car';
+  const chosen = choiceOf(order);
   const {total} = prices.find(({choice}) => choice === chosen) ?? order;
   await call('placeOrder', {orderId: order.id, booking, total});
   moveDraftOf(order, times);

@@ -3,10 +3,11 @@ import {FIXED_SLOTS, SLOT_NAMES} from '@domain/places/savedPlaces';
 import {slotIcon} from '@/entities/place/ui/slotIcon';
 import {ChoiceChips} from '@/shared/ui/ChoiceChips';
 import {FormField} from '@/shared/ui/FormField';
+import {optionsOf} from '@/shared/ui/optionsOf';
 import {NEW_SLOT, type PlaceDetails} from '../model/usePlaceDetails';
 
 const SAVE_AS = [
-  ...FIXED_SLOTS.map(slot => ({value: slot, label: SLOT_NAMES[slot]})),
+  ...optionsOf(FIXED_SLOTS, SLOT_NAMES),
   {value: NEW_SLOT, label: 'Other'},
 ];
 

@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
-import {formatRupees, providerShare} from '@domain/money';
-import type {Order, Side} from '@domain/orders/order';
+import {formatRupees} from '@domain/money';
+import {earningsOf, type Order, type Side} from '@domain/orders/order';
 import {useWithTakenSteps} from '@/entities/order/model/jobProgress';
 import {paymentWords, statusWords} from '@/entities/order/model/words';
 import {serverNow} from '@/shared/clock/serverClock';
@@ -11,7 +11,7 @@ import {Text} from '@/shared/ui/Text';
 
 function moneyLine(order: Order, side: Side): string {
   if (side === 'provider') {
-    return `You earned ${formatRupees(providerShare(order.fareEstimate))}`;
+    return `You earned ${formatRupees(earningsOf(order))}`;
   }
   const total = formatRupees(order.total);
   return order.payMethod === 'cash'

@@ -1,6 +1,11 @@
 import {compact} from 'es-toolkit';
-import {formatRupees, providerShare} from '@domain/money';
-import {SERVICE_NAMES, type Order, type Side} from '@domain/orders/order';
+import {formatRupees} from '@domain/money';
+import {
+  earningsOf,
+  SERVICE_NAMES,
+  type Order,
+  type Side,
+} from '@domain/orders/order';
 import {
   feeWords,
   partyName,
@@ -27,7 +32,7 @@ export function receiptText(order: Order, side: Side): string {
       `Total: ${formatRupees(order.total)}`,
       `Payment: ${paymentWords(order, side).label}`,
       side === 'customer' && feeWords(order),
-      earned && `Payout: ${formatRupees(providerShare(order.fareEstimate))}`,
+      earned && `Payout: ${formatRupees(earningsOf(order))}`,
     ],
   ];
   return paragraphs.map(lines => compact(lines).join('\n')).join('\n\n');

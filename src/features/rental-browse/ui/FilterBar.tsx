@@ -2,7 +2,8 @@ import type {ReactNode} from 'react';
 import {View} from 'react-native';
 import {formatRupees} from '@domain/money';
 import {CAR_CATEGORIES} from '@domain/rentals/car';
-import {CATEGORY_NAMES, optionsOf} from '@/entities/car/model/words';
+import {CATEGORY_NAMES} from '@/entities/car/model/words';
+import {optionsOf} from '@/shared/ui/optionsOf';
 import type {Filters} from '../model/useBrowse';
 import {FilterChip} from './FilterChip';
 

@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactNode} from 'react';
-import {formatRupees, providerShare} from '@domain/money';
-import type {Side} from '@domain/orders/order';
+import {formatRupees} from '@domain/money';
+import {earningsOf, type Side} from '@domain/orders/order';
 import type {Rental} from '@domain/rentals/rental';
 import {paymentWords} from '@/entities/order/model/words';
 import {Card} from '@/shared/ui/Card';
@@ -14,7 +14,7 @@ interface Props {
 }
 
 function moneyLine({rental, side}: Props): string {
-  const share = formatRupees(providerShare(rental.fareEstimate));
+  const share = formatRupees(earningsOf(rental));
   if (side === 'provider' && (rental.open || rental.status === 'completed')) {
     return `You ${rental.open ? 'earn' : 'earned'} ${share}`;
   }
