@@ -42,6 +42,8 @@ export function Navigation(): ReactNode {
       <BottomSheetModalProvider>
         {/* Android draws edge to edge and so, like iOS, makes no room for the keyboard itself. */}
         <KeyboardAvoidingView
+          // Or hiding it from screen readers would give the native stack a new parent.
+          collapsable={false}
           accessibilityElementsHidden={covered}
           importantForAccessibility={covered ? 'no-hide-descendants' : 'auto'}
           behavior="padding"

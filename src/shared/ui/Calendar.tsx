@@ -61,7 +61,7 @@ export function Calendar({
           onPress={() => setMonth(monthOf(addDays(month, -1)))}
         />
         <Text
-          aria-live="polite"
+          accessibilityLiveRegion="polite"
           variant="strong"
           className="flex-1 text-center">
           {formatDay(month, 'MMMM YYYY')}

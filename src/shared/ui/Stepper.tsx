@@ -36,7 +36,7 @@ export function Stepper({
               onPress={() => onChange(value - 1)}
             />
             <Text
-              aria-live="polite"
+              accessibilityLiveRegion="polite"
               variant="title"
               className="min-w-10 text-center">
               {value}

@@ -62,6 +62,8 @@ export function TextField({
           aria-label={label}
           aria-invalid={!!error}
           multiline={multiline}
+          // iOS leaves a field that scrolls by itself under the keyboard.
+          scrollEnabled={!multiline}
           textAlignVertical={multiline ? 'top' : 'center'}
           placeholderTextColor={palette.muted}
           cursorColor={palette.info}

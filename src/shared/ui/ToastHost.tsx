@@ -1,5 +1,5 @@
 import {useEffect, type ReactNode} from 'react';
-import {View} from 'react-native';
+import {KeyboardAvoidingView, View} from 'react-native';
 import {HomeBarSpace} from './HomeBarSpace';
 import {Text} from './Text';
 import {useToast} from './toast';
@@ -21,17 +21,20 @@ export function ToastHost(): ReactNode {
   }, [shown]);
 
   return (
-    shown && (
-      <View className="pointer-events-none absolute bottom-24 left-4 right-4 items-center">
+    // It stays mounted, as it learns of a keyboard only when that opens.
+    <KeyboardAvoidingView
+      behavior="padding"
+      className="pointer-events-none absolute bottom-0 left-4 right-4 items-center">
+      {shown && (
         <View
           role="status"
-          className="max-w-full rounded-2xl bg-ink px-4 py-3 shadow-lg">
+          className="mb-24 max-w-full rounded-2xl bg-ink px-4 py-3 shadow-lg">
           <Text variant="label" className="text-page">
             {shown.message}
           </Text>
         </View>
-        <HomeBarSpace />
-      </View>
-    )
+      )}
+      <HomeBarSpace />
+    </KeyboardAvoidingView>
   );
 }
