@@ -31,6 +31,13 @@ module.exports = {
         bold: 'Roboto-Bold',
         black: 'Roboto-Black',
       },
+      // Tighter than Tailwind's, as names and places often take a second line.
+      fontSize: {
+        base: ['1rem', '1.375rem'],
+        lg: ['1.125rem', '1.5rem'],
+        xl: ['1.25rem', '1.625rem'],
+        '2xl': ['1.5rem', '1.875rem'],
+      },
       letterSpacing: {widest: '1.1px'},
       boxShadow: {
         sm: '0px 3px 10px rgba(17, 27, 36, 0.06)',

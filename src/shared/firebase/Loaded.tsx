@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
-import {EmptyState} from '../ui/EmptyState';
 import {ErrorState} from '../ui/ErrorState';
 import {Loading} from '../ui/Loading';
+import {NoConnection} from '../ui/NoConnection';
 import type {Live} from './useLive';
 
 interface Props<Value> {
@@ -21,13 +21,7 @@ export function Loaded<Value>({
     case 'loading':
       return <Loading />;
     case 'offline':
-      return (
-        <EmptyState
-          icon="cloud-off-outline"
-          title="No connection"
-          message="This will load when the network is back."
-        />
-      );
+      return <NoConnection />;
     case 'failed':
       return <ErrorState onRetry={live.retry} />;
     case 'ready':

@@ -79,24 +79,17 @@ export function usePages<Name extends CollectionName>(
   return {...(data ?? NOTHING), ...rest};
 }
 
-const PROBLEMS: Partial<Record<LoadStatus, string>> = {
-  offline: 'You are offline. This will load when the network is back.',
-  failed: 'Something went wrong on our side. Please try again.',
-};
-
 /** What a `PagedList` needs to know of its pages. */
 export const listProps = <Item>(
   pages: Pages<Item>,
 ): {
   items: Item[];
-  loading: boolean;
-  error: string | undefined;
-  onRetry: (() => void) | undefined;
+  status: LoadStatus;
+  onRetry: () => void;
   onEndReached: () => void;
 } => ({
   items: pages.items,
-  loading: pages.status === 'loading' || pages.loadingMore,
-  error: PROBLEMS[pages.status],
-  onRetry: pages.status === 'failed' ? pages.retry : undefined,
+  status: pages.loadingMore ? 'loading' : pages.status,
+  onRetry: pages.retry,
   onEndReached: pages.loadMore,
 });

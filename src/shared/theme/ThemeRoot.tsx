@@ -6,13 +6,7 @@ import {
   type ReactNode,
 } from 'react';
 import {View} from 'react-native';
-import {useAppearance, usePalette, type TextSize} from './appearance';
-
-const BODY_POINTS: Record<TextSize, number> = {
-  standard: 16,
-  large: 18,
-  largest: 20,
-};
+import {BODY_POINTS, useAppearance, usePalette} from './appearance';
 
 /** Gives every class below it the chosen theme's colours and the chosen text size. */
 export function ThemeRoot({children}: PropsWithChildren): ReactNode {

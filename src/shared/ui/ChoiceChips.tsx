@@ -1,8 +1,9 @@
 import {tva} from '@gluestack-ui/utils/nativewind-utils';
 import type {ReactNode} from 'react';
-import {Pressable, ScrollView, View} from 'react-native';
+import {Pressable, View} from 'react-native';
 import {Field, type FieldProps} from './Field';
 import {Icon, type IconName} from './Icon';
+import {SideScroll} from './SideScroll';
 import {Text} from './Text';
 
 const chip = tva({
@@ -66,18 +67,7 @@ export function ChoiceChips<const Value>({
   );
   return (
     <Field {...field}>
-      {scroll ? (
-        <ScrollView
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          keyboardShouldPersistTaps="handled"
-          className="-mx-4"
-          contentContainerClassName="px-4">
-          {chips}
-        </ScrollView>
-      ) : (
-        chips
-      )}
+      {scroll ? <SideScroll>{chips}</SideScroll> : chips}
     </Field>
   );
 }

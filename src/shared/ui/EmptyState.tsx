@@ -35,7 +35,7 @@ export function EmptyState({
           {message}
         </Text>
       </View>
-      {action && <Button className="px-6" {...action} />}
+      {action && <Button className="min-w-40 px-6" {...action} />}
     </View>
   );
 }

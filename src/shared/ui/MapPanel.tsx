@@ -5,7 +5,7 @@ import {HomeBarSpace} from './HomeBarSpace';
 import {useKeyboardUp} from './useKeyboardUp';
 
 const panel = tva({
-  base: 'max-h-[70%] rounded-t-[28px] border border-b-0 border-line bg-card pt-4 shadow-lg',
+  base: 'max-h-[76%] rounded-t-[28px] border border-b-0 border-line bg-card pt-4 shadow-lg',
   // Above a keyboard there is room for the fields or the map, not both.
   variants: {typing: {true: 'max-h-[94%]'}},
 });
@@ -27,6 +27,7 @@ export function MapPanel({
       <ScrollView
         tabIndex={0}
         keyboardShouldPersistTaps="handled"
+        className="max-h-[25rem]"
         contentContainerClassName="gap-4 px-4 pb-4 pt-1">
         {children}
       </ScrollView>

@@ -2,9 +2,12 @@ import {useIsFocused} from '@react-navigation/native';
 import {FlashList} from '@shopify/flash-list';
 import type {ReactElement, ReactNode} from 'react';
 import {Platform, View} from 'react-native';
+import type {LoadStatus} from '../firebase/useLive';
 import {ErrorState} from './ErrorState';
+import {GhostCards} from './GhostCards';
 import {HomeBarSpace} from './HomeBarSpace';
-import {Loading} from './Loading';
+import {NoConnection} from './NoConnection';
+import {Screen} from './Screen';
 
 interface Props<Item> {
   items: readonly Item[];
@@ -15,8 +18,7 @@ interface Props<Item> {
   header?: ReactNode;
   empty: ReactNode;
   /** Of the first page or of a later one. */
-  loading?: boolean;
-  error?: string | null;
+  status?: LoadStatus;
   onRetry?: () => unknown;
   onEndReached?: () => void;
 }
@@ -28,8 +30,7 @@ export function PagedList<Item>({
   kindOf,
   header,
   empty,
-  loading,
-  error,
+  status = 'ready',
   onRetry,
   onEndReached,
 }: Props<Item>): ReactNode {
@@ -39,10 +40,21 @@ export function PagedList<Item>({
   }
 
   function ending(): ReactNode {
-    if (error) {
-      return <ErrorState message={error} onRetry={onRetry} />;
+    switch (status) {
+      case 'loading':
+        return <GhostCards />;
+      case 'offline':
+        return <NoConnection />;
+      case 'failed':
+        return <ErrorState onRetry={onRetry} />;
+      case 'ready':
+        return items.length === 0 && empty;
     }
-    return loading ? <Loading /> : items.length === 0 && empty;
+  }
+
+  // With nothing above it, a message stands in the middle of the screen.
+  if (items.length === 0 && !header && status !== 'loading') {
+    return <Screen>{ending()}</Screen>;
   }
 
   return (

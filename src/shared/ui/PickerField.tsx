@@ -1,5 +1,6 @@
 import type {ReactNode} from 'react';
 import {Pressable} from 'react-native';
+import {useCramped} from '../theme/appearance';
 import {Field, fieldBox, type FieldProps} from './Field';
 import {Icon, type IconName} from './Icon';
 import {Text} from './Text';
@@ -19,6 +20,7 @@ export function PickerField({
   onPress,
   ...field
 }: Props): ReactNode {
+  const cramped = useCramped();
   const shown = value || placeholder;
   return (
     <Field {...field}>
@@ -30,7 +32,7 @@ export function PickerField({
           invalid: !!field.error,
           class: 'py-2 active:bg-inset',
         })}>
-        <Icon name={icon} size={22} />
+        {!cramped && <Icon name={icon} size={22} />}
         <Text
           tone={value ? 'ink' : 'muted'}
           numberOfLines={2}

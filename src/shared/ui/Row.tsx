@@ -1,5 +1,6 @@
 import type {ReactNode} from 'react';
 import {Pressable, View} from 'react-native';
+import {useCramped} from '../theme/appearance';
 import type {Tone} from '../theme/tones';
 import {Icon, type IconName} from './Icon';
 import {IconTile} from './IconTile';
@@ -29,10 +30,14 @@ export function Row({
   onPress,
 }: Props): ReactNode {
   const {locked, press} = useLockedPress(onPress);
-  const chevron = onPress && <Icon name="chevron-right" tone="outline" />;
+  const cramped = useCramped();
+  const picture = icon ? <IconTile icon={icon} tone={tone} /> : leading;
+  const chevron = onPress && !cramped && (
+    <Icon name="chevron-right" tone="outline" />
+  );
   const content = (
     <View className="min-h-12 flex-row items-center gap-3 py-2">
-      {icon ? <IconTile icon={icon} tone={tone} /> : leading}
+      {!(cramped && trailing) && picture}
       <View className="flex-1">
         <Text
           tone={tone === 'danger' ? 'danger' : 'ink'}

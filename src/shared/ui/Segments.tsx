@@ -1,8 +1,14 @@
 import {tva} from '@gluestack-ui/utils/nativewind-utils';
 import type {ReactNode} from 'react';
 import {Pressable, View} from 'react-native';
+import {useCramped} from '../theme/appearance';
 import type {Chip} from './ChoiceChips';
 import {Text} from './Text';
+
+const target = tva({
+  base: 'min-w-[4rem] max-w-full grow py-1 active:opacity-70',
+  variants: {inPairs: {true: 'min-w-[45%]'}},
+});
 
 const segment = tva({
   base: 'min-h-10 grow justify-center rounded-xl border border-transparent px-1',
@@ -26,6 +32,7 @@ export function Segments<const Value>({
   value,
   onChange,
 }: Props<Value>): ReactNode {
+  const inPairs = useCramped() && options.length > 3;
   return (
     <View
       role="radiogroup"
@@ -40,7 +47,7 @@ export function Segments<const Value>({
             aria-checked={chosen}
             disabled={option.disabled}
             onPress={() => onChange(option.value)}
-            className="min-w-[4rem] max-w-full grow py-1 active:opacity-70">
+            className={target({inPairs})}>
             <View className={segment({chosen, disabled: option.disabled})}>
               <Text
                 variant="label"

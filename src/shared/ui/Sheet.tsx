@@ -12,8 +12,8 @@ import {
 } from 'react';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useCramped} from '../theme/appearance';
 import type {Tone} from '../theme/tones';
-import {HomeBarSpace} from './HomeBarSpace';
 import type {IconName} from './Icon';
 import {IconButton} from './IconButton';
 import {IconTile} from './IconTile';
@@ -63,7 +63,8 @@ export function Sheet({
   locked = false,
   children,
 }: SheetProps): ReactNode {
-  const {top} = useSafeAreaInsets();
+  const {top, bottom} = useSafeAreaInsets();
+  const cramped = useCramped();
   const modal = useSheetModal({open, locked, onClose});
   const backdrop = useCallback(
     (props: BottomSheetBackdropProps) => (
@@ -78,7 +79,7 @@ export function Sheet({
       aria-label={title}
       className="gap-4 px-4 pb-4 pt-1">
       <View className="min-h-12 flex-row items-center gap-3">
-        {icon && <IconTile icon={icon} tone={tone} />}
+        {icon && !cramped && <IconTile icon={icon} tone={tone} />}
         <Text role="heading" variant="title" className="flex-1">
           {title}
         </Text>
@@ -102,10 +103,11 @@ export function Sheet({
     () => (
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
         {content}
-        <HomeBarSpace />
+        {/* Android leaves its navigation bar out of the keyboard's height, so this always stays. */}
+        <View style={{height: bottom}} />
       </BottomSheetScrollView>
     ),
-    [content],
+    [content, bottom],
   );
 
   return (

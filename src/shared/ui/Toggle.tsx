@@ -11,6 +11,21 @@ const track = tva({
   variants: {on: {true: 'items-end bg-go'}, disabled: {true: 'opacity-40'}},
 });
 
+const row = tva({
+  base: 'active:opacity-60',
+  variants: {
+    main: {true: 'rounded-2xl border-2 border-go px-3'},
+    on: {true: ''},
+    disabled: {true: 'border-line'},
+  },
+  compoundVariants: [{main: true, on: true, class: 'bg-success-soft'}],
+});
+
+interface Props extends CheckProps {
+  /** It is the main action of its screen. */
+  main?: boolean;
+}
+
 /** A whole row that is one switch. It waits for a promise that `onChange` returns. */
 export function Toggle({
   label,
@@ -19,7 +34,8 @@ export function Toggle({
   value,
   onChange,
   disabled,
-}: CheckProps): ReactNode {
+  main,
+}: Props): ReactNode {
   const {locked, press} = useLockedPress(() => onChange(!value));
   return (
     <Pressable
@@ -28,11 +44,12 @@ export function Toggle({
       aria-busy={locked}
       disabled={disabled || locked}
       onPress={press}
-      className="active:opacity-60">
+      className={row({main, on: value, disabled})}>
       <Row
         title={label}
         subtitle={hint}
         icon={icon}
+        tone={main && !disabled ? 'success' : undefined}
         trailing={
           <View className={track({on: value, disabled})}>
             <View className="h-6 w-6 items-center justify-center rounded-full bg-inverse">

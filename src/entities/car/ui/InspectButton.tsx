@@ -5,7 +5,8 @@ import {
   nextMeeting,
   type Rental,
 } from '@domain/rentals/rental';
-import {formatMoment, SECOND} from '@domain/time';
+import {SECOND} from '@domain/time';
+import {formatWhen} from '@domain/when';
 import {useNow} from '@/shared/clock/useNow';
 import {Button} from '@/shared/ui/Button';
 import {Text} from '@/shared/ui/Text';
@@ -21,7 +22,7 @@ export function InspectButton({rental}: {rental: Rental}): ReactNode {
     <>
       {early && (
         <Text variant="caption" className="text-center">
-          The hand-over opens: {formatMoment(opensAt, now)}
+          The hand-over opens {formatWhen(opensAt, now)}.
         </Text>
       )}
       <Button

@@ -1,5 +1,6 @@
 import type {LaterTimes} from '@domain/orders/lapsedSlot';
-import {formatMoment, formatTime, type Instant} from '@domain/time';
+import {formatTime, type Instant} from '@domain/time';
+import {formatWhen} from '@domain/when';
 
 /** The one button that takes a booking forward, and what to know before pressing it. */
 export interface NextStep {
@@ -23,7 +24,7 @@ export const offerNextSlot = (
   notice: {
     tone: 'warning',
     title: 'That time is now too soon',
-    message: `The next slot: ${formatMoment(scheduledAt, now)}.`,
+    message: `The next slot is ${formatWhen(scheduledAt, now)}.`,
   },
   label: `Move to ${formatTime(scheduledAt)}`,
   onPress,

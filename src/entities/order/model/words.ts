@@ -2,7 +2,8 @@ import {capitalize} from 'es-toolkit';
 import {formatRupees} from '@domain/money';
 import type {Ending, Order, PaymentState, Side} from '@domain/orders/order';
 import type {ProviderKind} from '@domain/providers/provider';
-import {formatMoment, type Instant} from '@domain/time';
+import {type Instant} from '@domain/time';
+import {formatWhen} from '@domain/when';
 import type {Tone} from '@/shared/theme/tones';
 import {isScheduled} from './stages';
 
@@ -126,11 +127,11 @@ function rentalRow({status}: Order): Row {
 function tripRow(order: Order, now: Instant): Row {
   const noun = PROVIDER_NOUNS[order.kind];
   if (isScheduled(order, now)) {
-    const start = formatMoment(order.search?.startsAt ?? now, now);
+    const start = formatWhen(order.search?.startsAt ?? now, now);
     return [
       'Scheduled',
       'info',
-      `No ${noun} is confirmed yet. The search starts: ${start}.`,
+      `No ${noun} is confirmed yet. The search starts ${start}.`,
     ];
   }
   switch (order.status) {

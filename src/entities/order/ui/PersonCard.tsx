@@ -1,12 +1,12 @@
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
-import {formatRating} from '@domain/accounts/rating';
 import {formatPlate} from '@domain/input/plate';
 import {otherSide, type Order} from '@domain/orders/order';
 import {CLASS_NAMES, type Vehicle} from '@domain/providers/vehicle';
+import {useCramped} from '@/shared/theme/appearance';
 import {VehicleArt} from '@/shared/ui/art/VehicleArt';
 import {Avatar} from '@/shared/ui/Avatar';
-import {Icon} from '@/shared/ui/Icon';
+import {Score} from '@/shared/ui/Score';
 import {Text} from '@/shared/ui/Text';
 import {useContacts} from '../model/contacts';
 import {isUnderWay} from '../model/stages';
@@ -18,7 +18,7 @@ import {ChatButton} from './ChatButton';
 function VehicleLine({vehicle}: {vehicle: Vehicle}): ReactNode {
   return (
     <View className="flex-row items-center gap-3 rounded-2xl bg-inset px-3 py-2">
-      <VehicleArt kind={vehicle.class} />
+      <VehicleArt kind={vehicle.class} width={useCramped() ? 40 : 72} />
       <View className="flex-1 items-end">
         <Text variant="title">{formatPlate(vehicle.plate)}</Text>
         <Text variant="caption" className="text-right">
@@ -34,6 +34,7 @@ export function PersonCard({order}: {order: Order}): ReactNode {
   const side = otherSide(useSide(order));
   const reachable = isUnderWay(order);
   const phone = useContacts(reachable ? order : null)?.[`${side}Phone`];
+  const cramped = useCramped();
   const person = order[side];
   if (!person) {
     return null;
@@ -43,17 +44,12 @@ export function PersonCard({order}: {order: Order}): ReactNode {
   return (
     <View className="gap-3">
       <View className="flex-row items-center gap-2">
-        <Avatar name={name} />
+        {!cramped && <Avatar name={name} />}
         <View className="flex-1 pl-1">
           <Text variant="strong" numberOfLines={2}>
             {name}
           </Text>
-          <View className="flex-row items-center gap-1">
-            <Icon name="star" size={16} tone="star" />
-            <Text variant="caption" numberOfLines={1} className="shrink">
-              {formatRating(person.rating)} · {sideName(order, side)}
-            </Text>
-          </View>
+          <Score rating={person.rating} of={sideName(order, side)} />
         </View>
         {reachable && <ChatButton order={order} />}
         {!!phone && <CallButton name={name} phone={phone} />}

@@ -1,30 +1,26 @@
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
+import {END_MARKS, END_NAMES, type End} from '@/entities/place/ui/ends';
+import {Icon} from '@/shared/ui/Icon';
 import type {Place} from '@domain/places/place';
 import {Text} from '@/shared/ui/Text';
 
 interface StopProps {
-  name: 'Pick-up' | 'Drop-off';
+  end: End;
   place: Pick<Place, 'label'>;
   address?: string;
   continues?: boolean;
 }
 
-function Stop({name, place, address = '', continues}: StopProps): ReactNode {
+function Stop({end, place, address = '', continues}: StopProps): ReactNode {
   return (
     <View
       accessible
       role="listitem"
-      aria-label={`${name}: ${place.label} ${address}`}
-      className="flex-row gap-3">
-      <View className="w-3 items-center gap-1.5 pt-1.5">
-        <View
-          className={
-            name === 'Pick-up'
-              ? 'h-3 w-3 rounded-full border-[3px] border-success'
-              : 'h-3 w-3 rounded-sm bg-brand'
-          }
-        />
+      aria-label={`${END_NAMES[end]}: ${place.label} ${address}`}
+      className="flex-row gap-2">
+      <View className="items-center gap-0.5 pt-px">
+        <Icon {...END_MARKS[end]} size={20} />
         {continues && <View className="w-0.5 flex-1 rounded-full bg-line" />}
       </View>
       <View className={continues ? 'flex-1 pb-2.5' : 'flex-1'}>
@@ -53,13 +49,13 @@ export function RouteSummary({
   return (
     <View role="list">
       <Stop
-        name="Pick-up"
+        end="pickup"
         place={pickup}
         address={pickupAddress}
         continues={!!dropoff}
       />
       {dropoff && (
-        <Stop name="Drop-off" place={dropoff} address={dropoffAddress} />
+        <Stop end="dropoff" place={dropoff} address={dropoffAddress} />
       )}
     </View>
   );

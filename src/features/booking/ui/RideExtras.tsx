@@ -16,7 +16,7 @@ export function RideExtras<Draft extends TripDraft>({
         <Toggle
           icon="shield-key-outline"
           label="Use a PIN"
-          hint="You give it to the driver to start the trip."
+          hint="The driver needs it to start."
           {...pin}
         />
       </Card>

@@ -1,14 +1,12 @@
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
-import {formatRating} from '@domain/accounts/rating';
 import {carName, type RentalCar} from '@domain/rentals/car';
 import {useWantedPeriod} from '@/entities/car/model/wantedPeriod';
 import {DailyRate} from '@/entities/car/ui/DailyRate';
 import {PeriodField} from '@/entities/car/ui/PeriodField';
 import {Avatar} from '@/shared/ui/Avatar';
-import {Badge} from '@/shared/ui/Badge';
 import {Card} from '@/shared/ui/Card';
-import {Row} from '@/shared/ui/Row';
+import {Score} from '@/shared/ui/Score';
 import {Screen} from '@/shared/ui/Screen';
 import {Section} from '@/shared/ui/Section';
 import {Text} from '@/shared/ui/Text';
@@ -39,23 +37,17 @@ export function Listing({car}: {car: RentalCar}): ReactNode {
         <PeriodField
           {...wanted}
           car={car}
-          hint="Tap to change. Each 24 hours begun counts as a day."
+          hint="Tap to change. A day is 24 hours, and part of one counts in full."
         />
       </Section>
-      <Card variant="rows">
-        <Row
-          leading={<Avatar name={car.owner.name} />}
-          title={car.owner.name}
-          subtitle="Owner"
-          trailing={
-            <Badge
-              icon="star"
-              tone="warning"
-              label={formatRating(car.owner.rating)}
-              className="self-center"
-            />
-          }
-        />
+      <Card className="flex-row items-center">
+        <Avatar name={car.owner.name} />
+        <View className="flex-1">
+          <Text variant="strong" numberOfLines={2}>
+            {car.owner.name}
+          </Text>
+          <Score rating={car.owner.rating} of="Owner" />
+        </View>
       </Card>
       <Availability car={car} {...wanted} />
       <Terms />

@@ -21,8 +21,8 @@ export function RequestBar({
   return (
     <>
       {!!request.error && <Notice tone="danger" message={request.error} />}
-      <View className="flex-row items-center gap-3">
-        <View className="flex-1">
+      <View className="flex-row items-center gap-5">
+        <View className="shrink">
           {problem ? (
             <Text variant="strong" tone="danger">
               Choose other dates
@@ -32,7 +32,7 @@ export function RequestBar({
               <Text variant="figure">
                 {formatRupees(rentalTotal(car, period))}
               </Text>
-              <Text variant="caption">
+              <Text variant="small" tone="muted">
                 for {counted(daysCharged(period), 'day')}
               </Text>
             </>
@@ -42,7 +42,7 @@ export function RequestBar({
           label="Request"
           disabled={!online || !!problem}
           onPress={request.run}
-          className="min-w-[45%]"
+          className="grow"
         />
       </View>
     </>

@@ -4,9 +4,10 @@ import {View} from 'react-native';
 import type {Order} from '@domain/orders/order';
 import {Button} from '@/shared/ui/Button';
 import {IconButton} from '@/shared/ui/IconButton';
+import {SideScroll} from '@/shared/ui/SideScroll';
 import {TextField} from '@/shared/ui/TextField';
+import {useKeyboardUp} from '@/shared/ui/useKeyboardUp';
 import {useComposer} from '../model/useComposer';
-import {useKeyboardUp} from '../model/useKeyboardUp';
 
 export function Composer({order}: {order: Order}): ReactNode {
   const {form, submit, replies} = useComposer(order);
@@ -21,16 +22,16 @@ export function Composer({order}: {order: Order}): ReactNode {
   return (
     <>
       {!typing && (
-        <View className="flex-row flex-wrap gap-2">
+        <SideScroll>
           {replies.map(reply => (
             <Button
               key={reply.label}
               variant="quiet"
-              className="max-w-full grow rounded-full"
+              className="rounded-full"
               {...reply}
             />
           ))}
-        </View>
+        </SideScroll>
       )}
       <View className="flex-row items-start gap-2">
         <TextField

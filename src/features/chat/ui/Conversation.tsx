@@ -4,6 +4,7 @@ import type {Order} from '@domain/orders/order';
 import {EmptyState} from '@/shared/ui/EmptyState';
 import {ErrorState} from '@/shared/ui/ErrorState';
 import {Loading} from '@/shared/ui/Loading';
+import {NoConnection} from '@/shared/ui/NoConnection';
 import {useConversation} from '../model/useConversation';
 import {Bubble} from './Bubble';
 
@@ -31,11 +32,7 @@ export function Conversation({order, name, closed}: Props): ReactNode {
       {status === 'loading' && <Loading />}
       {status === 'failed' && <ErrorState onRetry={retry} />}
       {status === 'offline' && (
-        <EmptyState
-          icon="cloud-off-outline"
-          title="No connection"
-          message="Messages will come and go when the network is back."
-        />
+        <NoConnection message="Messages will come and go when the network is back." />
       )}
       {status === 'ready' && lines.length === 0 && (
         <EmptyState

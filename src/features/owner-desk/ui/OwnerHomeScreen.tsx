@@ -12,6 +12,14 @@ import {RequestCard} from './RequestCard';
 export function OwnerHomeScreen(): ReactNode {
   const {navigate} = useNavigation();
   const home = useOwnerHome();
+  // A request has a deadline, so it goes above the summary.
+  const asked = home.requests.length > 0;
+  const summary = (
+    <FleetSummary
+      {...home}
+      onPress={() => navigate('Main', {screen: 'Vehicles'})}
+    />
+  );
   return (
     <Screen>
       <StandingNotice kind="owner" />
@@ -19,10 +27,7 @@ export function OwnerHomeScreen(): ReactNode {
         <FirstCar />
       ) : (
         <>
-          <FleetSummary
-            {...home}
-            onPress={() => navigate('Main', {screen: 'Vehicles'})}
-          />
+          {!asked && summary}
           <Agenda
             title="Needs an answer"
             rentals={home.requests}
@@ -30,6 +35,7 @@ export function OwnerHomeScreen(): ReactNode {
             none={{icon: 'inbox-outline', title: 'No request is waiting'}}
             onSeeAll={() => navigate('Main', {screen: 'Requests'})}
           />
+          {asked && summary}
           <Agenda
             title="Today"
             rentals={home.today}

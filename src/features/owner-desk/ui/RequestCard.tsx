@@ -1,6 +1,5 @@
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
-import {formatRating} from '@domain/accounts/rating';
 import {formatRupees} from '@domain/money';
 import {earningsOf} from '@domain/orders/order';
 import type {Rental} from '@domain/rentals/rental';
@@ -9,7 +8,7 @@ import {RentedCar} from '@/entities/car/ui/RentedCar';
 import {RequestAnswers} from '@/entities/car/ui/RequestAnswers';
 import {TimeLeft} from '@/entities/car/ui/TimeLeft';
 import {partyName} from '@/entities/order/model/words';
-import {Icon} from '@/shared/ui/Icon';
+import {Score} from '@/shared/ui/Score';
 import {Text} from '@/shared/ui/Text';
 import {RentalCard} from './RentalCard';
 
@@ -24,10 +23,7 @@ export function RequestCard({rental}: {rental: Rental}): ReactNode {
           <Text numberOfLines={1} className="max-w-full">
             {partyName(rental, 'customer')}
           </Text>
-          <View className="flex-row items-center gap-1">
-            <Icon name="star" size={16} tone="star" />
-            <Text variant="label">{formatRating(rental.customer.rating)}</Text>
-          </View>
+          <Score rating={rental.customer.rating} />
         </View>
       </RentedCar>
       <View className="rounded-xl bg-inset px-3 py-2">

@@ -1,6 +1,5 @@
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
-import {formatRating} from '@domain/accounts/rating';
 import {formatRupees} from '@domain/money';
 import {carName, type RentalCar} from '@domain/rentals/car';
 import {
@@ -14,7 +13,7 @@ import {CarCover} from '@/entities/car/ui/CarCover';
 import {DailyRate} from '@/entities/car/ui/DailyRate';
 import {Badge} from '@/shared/ui/Badge';
 import {Card} from '@/shared/ui/Card';
-import {Icon} from '@/shared/ui/Icon';
+import {Score} from '@/shared/ui/Score';
 import {Text} from '@/shared/ui/Text';
 
 interface Props {
@@ -32,8 +31,7 @@ export function CarCard({car, period, onPress}: Props): ReactNode {
           <Text variant="heading" numberOfLines={2} className="flex-1 pr-2">
             {carName(car)} <Text tone="muted">{car.year}</Text>
           </Text>
-          <Icon name="star" size={16} tone="star" />
-          <Text variant="label">{formatRating(car.owner.rating)}</Text>
+          <Score rating={car.owner.rating} />
         </View>
         <Text variant="caption">{specLine(car)}</Text>
         <View className="flex-row flex-wrap items-baseline justify-between gap-x-3 pt-1.5">

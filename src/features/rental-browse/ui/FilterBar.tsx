@@ -1,9 +1,9 @@
 import type {ReactNode} from 'react';
-import {View} from 'react-native';
 import {formatRupees} from '@domain/money';
 import {CAR_CATEGORIES} from '@domain/rentals/car';
 import {CATEGORY_NAMES} from '@/entities/car/model/words';
 import {optionsOf} from '@/shared/ui/optionsOf';
+import {SideScroll} from '@/shared/ui/SideScroll';
 import type {Filters} from '../model/useBrowse';
 import {FilterChip} from './FilterChip';
 
@@ -22,7 +22,7 @@ interface Props {
 
 export function FilterBar({filters, onChange}: Props): ReactNode {
   return (
-    <View className="flex-row flex-wrap gap-x-2">
+    <SideScroll>
       <FilterChip
         name="Category"
         title="What kind of car?"
@@ -47,6 +47,6 @@ export function FilterBar({filters, onChange}: Props): ReactNode {
         value={filters.mostDailyRate}
         onChange={mostDailyRate => onChange({mostDailyRate})}
       />
-    </View>
+    </SideScroll>
   );
 }

@@ -33,7 +33,10 @@ export function Progress({rental, side}: Props): ReactNode {
     <Card variant="summary">
       <View className="gap-1">
         <View className="flex-row flex-wrap items-center justify-between gap-x-2">
-          <Text role="heading" aria-live="polite" variant="figure">
+          <Text
+            role="heading"
+            accessibilityLiveRegion="polite"
+            variant="figure">
             {label}
           </Text>
           {rental.status === 'searching' && <TimeLeft request={rental} />}

@@ -35,7 +35,7 @@ export function DayRow({
             onPress={() => begin({kind: 'change', slot})}
             className="min-h-12 justify-center rounded-xl bg-success-soft px-3 py-1 active:opacity-70">
             <Text variant="label" tone="success">
-              {formatSlot(slot)}
+              {formatSlot(slot).replace(/ (?=[ap]m)/g, '\u00A0')}
             </Text>
           </Pressable>
         ))}

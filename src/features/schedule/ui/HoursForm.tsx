@@ -51,7 +51,7 @@ export function HoursForm({edit, schedule}: Props): ReactNode {
         />
       </View>
       <Text variant="caption">
-        {formatMinutes(slotMinutes(times))}: {formatSlot(times)}
+        {formatSlot(times)} · {formatMinutes(slotMinutes(times))}
       </Text>
       {!!put.error && <Notice tone="danger" message={put.error} />}
       <View className="flex-row flex-wrap gap-2">

@@ -24,8 +24,8 @@ export function WeekdayPicker({options, value, onChange}: Props): ReactNode {
               aria-checked={chosen}
               aria-label={weekdayName(weekday)}
               onPress={() => onChange(xor(value, [weekday]))}
-              className={`min-h-12 min-w-[22%] items-center justify-center rounded-full border px-3 active:opacity-70 ${chosen ? 'border-go bg-go' : 'border-outline bg-card'}`}>
-              <Text variant="label" tone={chosen ? 'inverse' : 'ink'}>
+              className={`min-h-12 min-w-[22%] items-center justify-center rounded-full border px-3 active:opacity-70 ${chosen ? 'border-info bg-info' : 'border-line bg-card'}`}>
+              <Text variant="label" className={chosen ? 'text-card' : ''}>
                 {weekdayName(weekday).slice(0, 3)}
               </Text>
             </Pressable>

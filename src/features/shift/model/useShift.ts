@@ -7,7 +7,8 @@ import {
   type ProviderProfile,
   type WorkerKind,
 } from '@domain/providers/provider';
-import {formatMoment, SECOND, type Instant} from '@domain/time';
+import {SECOND, type Instant} from '@domain/time';
+import {formatWhen} from '@domain/when';
 import {useRole} from '@/entities/account/model/account';
 import {useCurrentJob} from '@/entities/order/model/jobProgress';
 import {PROVIDER_NOUNS} from '@/entities/order/model/words';
@@ -60,7 +61,7 @@ function hintOf(kind: WorkerKind, onlineAs: WorkerKind | null): string {
 const resumesAt = ({hours}: ProviderProfile, now: Instant): string | null =>
   isWithinHours(hours, now)
     ? null
-    : formatMoment(nextEdgeOfHours(hours, now), now);
+    : formatWhen(nextEdgeOfHours(hours, now), now);
 
 export function useShift(): Shift {
   const kind = useRole() === 'delivery' ? 'delivery' : 'driver';

@@ -1,6 +1,5 @@
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
-import {formatRating} from '@domain/accounts/rating';
 import {formatPlate} from '@domain/input/plate';
 import {LIMITS} from '@domain/limits';
 import type {ProviderProfile} from '@domain/providers/provider';
@@ -11,6 +10,7 @@ import {useDark} from '@/shared/theme/appearance';
 import {ServiceArt} from '@/shared/ui/art/ServiceArt';
 import {Badge} from '@/shared/ui/Badge';
 import {Card} from '@/shared/ui/Card';
+import {Score} from '@/shared/ui/Score';
 import {Text} from '@/shared/ui/Text';
 
 function WhereIAm({profile}: {profile: ProviderProfile}): ReactNode {
@@ -65,12 +65,10 @@ export function DutyCard({profile, outsideHours}: Props): ReactNode {
           </Text>
         </View>
         <Text variant="caption">
-          {online
-            ? outlook
-            : 'Chowk doesn’t use your location while you are off duty.'}
+          {online ? outlook : 'Your location isn’t used until you go online.'}
         </Text>
         <View className="flex-row flex-wrap gap-2 pt-2">
-          <Badge icon="star" label={formatRating(rating)} />
+          <Score rating={rating} />
           {vehicle && (
             <Badge label={`${vehicle.model} · ${formatPlate(vehicle.plate)}`} />
           )}

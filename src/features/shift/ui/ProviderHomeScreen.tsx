@@ -23,6 +23,7 @@ export function ProviderHomeScreen(): ReactNode {
             <Notice tone="danger" message={setOnline.error} />
           )}
           <Toggle
+            main
             icon="power"
             label="Online"
             hint={obstacle ?? hint}
@@ -39,7 +40,7 @@ export function ProviderHomeScreen(): ReactNode {
         <Notice
           icon="calendar-clock"
           title="Outside your working hours"
-          message={`Offers start again: ${resumes}.`}
+          message={`Offers start again ${resumes}.`}
           action={{
             label: 'Change hours',
             onPress: () => navigation.navigate('Main', {screen: 'Schedule'}),
