@@ -137,17 +137,19 @@ export class Phone {
       }));
   }
 
+  /** What axe finds serious on the screen as it is now. */
+  async accessFaults() {
+    const {violations} = await new AxeBuilder({page: this.page})
+      .setLegacyMode()
+      .options({resultTypes: ['violations']})
+      .analyze();
+    return violations
+      .filter(({impact}) => impact === 'serious' || impact === 'critical')
+      .flatMap(({help, nodes}) => nodes.map(({html}) => `${help}: ${html}`));
+  }
+
   /** Asks again for a while, as a sheet that is still fading in has too little contrast. */
   async expectAccessible() {
-    const seriousFaults = async () => {
-      const {violations} = await new AxeBuilder({page: this.page})
-        .setLegacyMode()
-        .options({resultTypes: ['violations']})
-        .analyze();
-      return violations
-        .filter(({impact}) => impact === 'serious' || impact === 'critical')
-        .flatMap(({help, nodes}) => nodes.map(({html}) => `${help}: ${html}`));
-    };
-    await expect.poll(seriousFaults).toEqual([]);
+    await expect.poll(() => this.accessFaults()).toEqual([]);
   }
 }

@@ -1,0 +1,65 @@
+import {addDays, dayOf, instantOf} from '@domain/time';
+import {fillCourier, fillRoundTrip} from '../acceptance/support/booking';
+import {pickPlace} from '../acceptance/support/places';
+import {test} from '../acceptance/support/test';
+import {gateway} from '../acceptance/support/world';
+import {albumOf} from './support/album';
+import {longTrip} from './support/longNames';
+
+test('sending a parcel', async ({area, people, openPhone}) => {
+  const customer = await people.customer();
+  const {phone, page, tap, shoot} = albumOf(await openPhone(customer));
+  await tap('Courier', 'Confirm');
+  await shoot('courier-error', page.getByRole('alert').first());
+  await tap('Back');
+  await fillCourier(page, longTrip(area));
+  await shoot('courier', page.getByRole('group', {name: /^Fare/}));
+  await tap('Confirm');
+  await gateway.nextCharges(customer, 'fail');
+  await tap(/^Pay ₹/);
+  await shoot('payment-error', 'Payment failed');
+  await tap('Retry');
+  await shoot('order-searching', 'Finding the nearest');
+  await tap('Back');
+  await phone.setNetwork('off');
+  await shoot('home-offline', 'Offline');
+});
+
+test('booking a taxi', async ({area, people, orders, openPhone}) => {
+  await orders.goOnline(await people.driver(), area.place('Market', 900));
+  const {phone, page, tap, shoot} = albumOf(
+    await openPhone(await people.customer()),
+  );
+  await tap('Taxi');
+  await shoot('taxi-empty', /\d min/);
+  await tap(/^Drop-off:/);
+  await shoot('place-search', 'Use my location');
+  await tap('Back');
+  await page.route('**/quote', route => route.abort());
+  await pickPlace(page, 'Drop-off', area.dropoff);
+  await shoot('taxi-error', 'The fare didn’t load');
+  await page.unrouteAll();
+  await tap('Retry');
+  await shoot('taxi', page.getByRole('group', {name: /^Fare/}));
+  await phone.setNetwork('off');
+  await shoot('taxi-offline', 'Offline');
+  await phone.setNetwork('on');
+  await tap('Confirm');
+  await shoot('payment', 'Pay with');
+});
+
+test('booking an outstation trip', async ({area, people, openPhone}) => {
+  const morning = (days: number) =>
+    instantOf(addDays(dayOf(Date.now()), days), '07:00');
+  const {page, tap, shoot, shootSheet} = albumOf(
+    await openPhone(await people.customer()),
+  );
+  await fillRoundTrip(page, area, morning(2), morning(4));
+  await shoot('outstation', 'Estimate');
+  await tap(/^Start:/);
+  await shoot('picker-date', page.getByRole('dialog'));
+  await tap(/selected$/);
+  await shootSheet('picker-time');
+  await tap('Confirm', /^Pay ₹/);
+  await shoot('order-scheduled', 'is confirmed yet');
+});

@@ -1,0 +1,101 @@
+import {DAY, HOUR} from '@domain/time';
+import {radio} from '../acceptance/support/booking';
+import {threeCarPictures} from '../acceptance/support/pictures';
+import {pickCity} from '../acceptance/support/places';
+import {test} from '../acceptance/support/test';
+import {albumOf} from './support/album';
+import {LONG_CUSTOMER, LONG_PROVIDER} from './support/longNames';
+
+const LONG_CAR = {
+  make: 'Mercedes-Benz',
+  model: 'GLS 450d 4MATIC Grand Edition',
+  category: 'suv',
+  transmission: 'automatic',
+  seats: 7,
+  dailyRate: 24_500_00,
+  paint: '#1C2F58',
+  photos: 3,
+} as const;
+
+test('renting a car', async ({area, people, openPhone}) => {
+  const owner = await people.owner(LONG_PROVIDER);
+  const {page, tap, shoot, shootSheet, shootWaits} = albumOf(
+    await openPhone(await people.customer()),
+  );
+  await tap('Car rental', /^Pick-up city:/);
+  await shootSheet('picker-city');
+  await pickCity(page, 'Pick-up city', area.town);
+  await shoot('cars-empty', 'No car is free');
+  await tap('Back');
+  await shootWaits(
+    'cars',
+    () => tap('Car rental'),
+    () => tap('Back'),
+  );
+
+  await people.car(owner);
+  await people.car(owner, LONG_CAR);
+  await shoot('cars', LONG_CAR.model);
+  await tap(/^Price:/);
+  await shootSheet('cars-filter');
+  await tap(/^Dates and times:/);
+  await shootSheet('picker-period');
+  await tap(new RegExp(LONG_CAR.model));
+  await shoot('car', 'Good to know');
+  await tap('Request', /^Pay ₹/);
+  await shoot('rental-requested', 'Waiting for the owner');
+});
+
+test('listing a car', async ({people, openPhone}) => {
+  const owner = await people.owner();
+  const {page, tap, menu, shoot, shootWaits} = albumOf(await openPhone(owner));
+  await shoot('owner-home-empty', 'Let an idle car earn');
+  await tap('Add a car', 'Save');
+  await shoot('car-editor-error', 'Add at least one photo.');
+  await tap('Back');
+  await menu('Requests');
+  await shoot('requests-empty', 'No request is waiting');
+  await shootWaits(
+    'vehicles',
+    () => menu('Vehicles'),
+    () => menu('Requests'),
+  );
+  await people.car(owner, LONG_CAR);
+  await shoot('vehicles', 'Take requests');
+  await tap(/^Edit/);
+  await shoot(
+    'car-editor',
+    page.getByRole('button', {name: 'Photo 3', exact: true}),
+  );
+});
+
+test('letting a car', async ({people, orders, openPhone}) => {
+  const [renter, owner] = [
+    await people.customer(LONG_CUSTOMER),
+    await people.owner(LONG_PROVIDER),
+  ];
+  const scheduledAt = Math.ceil(Date.now() / HOUR + 3) * HOUR;
+  await orders.book(renter, {
+    service: 'rental',
+    carId: await people.car(owner, LONG_CAR),
+    scheduledAt,
+    returnAt: scheduledAt + 6 * DAY,
+  });
+  const {phone, page, tap, menu, shoot} = albumOf(await openPhone(owner));
+  await shoot('owner-home', 'Approve');
+  await menu('Requests');
+  await shoot('requests', 'Each renter has paid');
+  await tap(new RegExp(LONG_CAR.model), 'Approve');
+  await shoot('rental-approved', 'Hand over the car');
+  await tap('Hand over the car');
+  await page.getByLabel('Odometer').fill('18240');
+  await radio(page, '¾').click();
+  phone.willPick(...(await threeCarPictures()));
+  await tap('Gallery');
+  await shoot(
+    'inspection',
+    page.getByRole('button', {name: 'Photo 3', exact: true}),
+  );
+  await tap('Confirm hand-over');
+  await shoot('rental-handed-over', 'Condition of the car');
+});

@@ -1,0 +1,92 @@
+import {DAY, MINUTE} from '@domain/time';
+import {replayJob} from '../../dev/city/history';
+import {test} from '../acceptance/support/test';
+import {onlineSwitch} from '../acceptance/support/work';
+import {albumOf} from './support/album';
+import {LONG_CUSTOMER, longTrip} from './support/longNames';
+
+test('a delivery', async ({area, people, orders, openPhone}) => {
+  const customer = await people.customer(LONG_CUSTOMER);
+  const {phone, page, tap, shoot, shootSheet} = albumOf(
+    await openPhone(await people.deliveryPerson(), {location: 'denied'}),
+  );
+  await onlineSwitch(page).click();
+  await shoot('provider-home-denied', 'Open settings');
+  await phone.setAccess({location: 'granted'});
+  await onlineSwitch(page).click();
+  await shoot('provider-home-online', 'You are online');
+
+  // Booked by a clock that runs ahead, the offer outlasts its pictures.
+  await orders.courier(customer.at(Date.now() + MINUTE), {
+    ...longTrip(area),
+    wantsPin: true,
+    notes: 'Keep it upright',
+  });
+  await shoot('offer', 'Accept');
+  await tap('Accept');
+  await shoot('job', 'Shobha Rao');
+  await tap('Arrived', 'Help with this job');
+  await shootSheet('job-help');
+  await tap('Picked up', 'Take photo');
+  await shoot('job-photo', 'Retake photo');
+  await tap('Confirm pick-up', 'Completed');
+  await shootSheet('job-pin');
+  await phone.setNetwork('off');
+  await shoot('job-offline', 'Offline');
+  await tap('Completed', 'Finish job');
+  await shoot('job-finished', 'Job finished');
+});
+
+test('earnings and hours', async ({area, people, openPhone}) => {
+  const [customer, provider] = [
+    await people.customer(),
+    await people.driver('sedan'),
+  ];
+  const {page, tap, menu, shoot, shootWaits} = albumOf(
+    await openPhone(provider),
+  );
+  await menu('Earnings');
+  await shoot('earnings-empty', 'No payouts yet');
+  await menu('Profile');
+  await shootWaits(
+    'earnings',
+    () => menu('Earnings'),
+    () => menu('Profile'),
+  );
+
+  for (const [daysAgo, method] of [
+    [2, 'online'],
+    [1, 'cash'],
+    [0, 'online'],
+  ] as const) {
+    const booking = {
+      ...longTrip(area),
+      service: 'taxi',
+      vehicleClass: 'sedan',
+    } as const;
+    await replayJob({
+      customer,
+      provider,
+      booking,
+      method,
+      stars: 5,
+      at: Date.now() - daysAgo * DAY - MINUTE,
+    });
+  }
+  await shoot('earnings', 'Cash you owe');
+  await tap(/Paid in cash/);
+  await shoot('receipt-provider', 'Your payout');
+  await tap('Back');
+  await menu('Home');
+  await shoot('provider-home', 'this week');
+
+  await menu('Schedule');
+  await shoot('schedule-empty', 'No hours set');
+  await tap('Add hours');
+  for (const name of ['Monday', 'Tuesday', 'Friday']) {
+    await page.getByRole('checkbox', {name}).click();
+  }
+  await shoot('schedule-hours', 'Save hours');
+  await tap('Save hours');
+  await shoot('schedule', '27 h a week');
+});
