@@ -1,14 +1,15 @@
 import {screen} from '@testing-library/react-native';
-import {renderApp} from './renderApp';
+import {renderApp, watchForComplaints} from './renderApp';
 
 test('a fresh install opens on sign-in, styled, with nothing on the console', async () => {
-  const error = jest.spyOn(console, 'error');
-  const warn = jest.spyOn(console, 'warn');
+  const complaints = watchForComplaints();
 
   renderApp();
 
-  const label = await screen.findByText('Get code', {}, {timeout: 50_000});
-  expect(label).toHaveStyle({fontFamily: expect.stringMatching(/^Roboto-/)});
-  expect(error).not.toHaveBeenCalled();
-  expect(warn).not.toHaveBeenCalled();
+  expect(await screen.findByText('Get code')).toHaveStyle({
+    fontFamily: 'Roboto-Bold',
+    fontSize: 16,
+    color: '#FFFFFF',
+  });
+  expect(complaints()).toEqual([]);
 });

@@ -1,20 +1,24 @@
 const {join} = require('node:path');
 const {haste} = require('@react-native/jest-preset');
 
-/** Libraries that ship ES modules, JSX or Flow. */
-const untranspiled = [
-  '@?react-native[^/]*',
-  '@react-navigation',
+/** Libraries that ship JSX, Flow or worklets. */
+const needBabel = [
+  '@?react-native(?!-svg|-screens)[^/]*',
   '@bam.tech',
   '@dr.pogodin',
-  '@gluestack-ui',
   '@gorhom',
-  '@shopify',
+].join('|');
+
+/** Plain ES modules, on which SWC takes a moment and Babel a minute. */
+const needSwc = [
   '@?firebase',
+  '@gluestack-ui',
+  '@react-navigation',
+  '@shopify',
   'nanoid',
   'standard-navigation',
   'uuid',
-];
+].join('|');
 
 /** React Native's own preset, once for each platform. */
 exports.projects = ['android', 'ios'].map(platform => ({
@@ -25,10 +29,11 @@ exports.projects = ['android', 'ios'].map(platform => ({
   haste: {...haste, defaultPlatform: platform},
   resolver: 'react-native-worklets/jest/resolver',
   transform: {
+    [`/node_modules/(${needSwc})/.+\\.m?js$`]: '@swc/jest',
     '\\.(mjs|jsx)$': 'babel-jest',
     '\\.css$': ['<rootDir>/test/screens/setup/tailwind.js', {platform}],
   },
-  transformIgnorePatterns: [`/node_modules/(?!(${untranspiled.join('|')})/)`],
+  transformIgnorePatterns: [`/node_modules/(?!(${needBabel}|${needSwc})/)`],
   // Metro reads this library's source, and so do the tests.
   moduleNameMapper: {'^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src'},
   setupFiles: [
