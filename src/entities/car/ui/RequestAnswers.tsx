@@ -1,33 +1,20 @@
 import {useState, type ReactNode} from 'react';
 import {View} from 'react-native';
-import {areRivals, type Rental} from '@domain/rentals/rental';
+import type {Rental} from '@domain/rentals/rental';
 import {counted} from '@domain/words';
 import {partyName} from '@/entities/order/model/words';
 import {useOnline} from '@/shared/connectivity/connectivity';
-import {call} from '@/shared/firebase/call';
 import {Button} from '@/shared/ui/Button';
 import {ConfirmSheet} from '@/shared/ui/ConfirmSheet';
 import {Text} from '@/shared/ui/Text';
-import {toast} from '@/shared/ui/toast';
-import {useOwnersRentals} from '../model/useOwnersRentals';
+import {useAnswers} from '../model/useAnswers';
 
 /** The owner's Decline and Approve. */
 export function RequestAnswers({request}: {request: Rental}): ReactNode {
   const online = useOnline();
   const [declining, setDeclining] = useState(false);
-  const {requests} = useOwnersRentals();
-  const rivals = requests.filter(other => areRivals(request, other)).length;
+  const {rivals, approve, decline} = useAnswers(request);
   const renter = partyName(request, 'customer');
-
-  async function approve(): Promise<void> {
-    await call('approveRental', {orderId: request.id});
-    toast('Rental approved.');
-  }
-
-  async function decline(): Promise<void> {
-    await call('declineRental', {orderId: request.id});
-    toast('Request declined.');
-  }
 
   return (
     <>

@@ -1,19 +1,13 @@
 import {useState, type ReactNode} from 'react';
 import {carName, type RentalCar} from '@domain/rentals/car';
 import {useOnline} from '@/shared/connectivity/connectivity';
-import {call} from '@/shared/firebase/call';
 import {ConfirmSheet} from '@/shared/ui/ConfirmSheet';
 import {IconButton} from '@/shared/ui/IconButton';
-import {toast} from '@/shared/ui/toast';
+import {deleteCar} from '../model/carCommands';
 
 export function DeleteCar({car}: {car: RentalCar}): ReactNode {
   const online = useOnline();
   const [asking, setAsking] = useState(false);
-
-  async function remove(): Promise<void> {
-    await call('deleteCar', {carId: car.id});
-    toast(`${carName(car)} is deleted.`);
-  }
 
   return (
     <>
@@ -33,7 +27,7 @@ export function DeleteCar({car}: {car: RentalCar}): ReactNode {
         cancelLabel="Keep car"
         confirmLabel="Delete car"
         disabled={!online}
-        onConfirm={remove}
+        onConfirm={() => deleteCar(car)}
       />
     </>
   );

@@ -7,7 +7,6 @@ import {CarCover} from '@/entities/car/ui/CarCover';
 import {DailyRate} from '@/entities/car/ui/DailyRate';
 import {Plate} from '@/entities/car/ui/Plate';
 import {useOnline} from '@/shared/connectivity/connectivity';
-import {call} from '@/shared/firebase/call';
 import {useLiveDoc} from '@/shared/firebase/useLive';
 import {Badge} from '@/shared/ui/Badge';
 import {Button} from '@/shared/ui/Button';
@@ -16,6 +15,7 @@ import {Divider} from '@/shared/ui/Divider';
 import {Notice} from '@/shared/ui/Notice';
 import {Text} from '@/shared/ui/Text';
 import {Toggle} from '@/shared/ui/Toggle';
+import {setCarActive} from '../model/carCommands';
 import {listingWords} from '../model/listingWords';
 import {DeleteCar} from './DeleteCar';
 
@@ -48,7 +48,7 @@ export function VehicleCard({car}: {car: RentalCar}): ReactNode {
             hint={detail}
             value={car.active}
             disabled={!online || !mayList}
-            onChange={active => call('setCarActive', {carId: car.id, active})}
+            onChange={active => setCarActive(car, active)}
           />
         </View>
       ) : (

@@ -2,9 +2,9 @@ import {useState, type ReactNode} from 'react';
 import type {Rental} from '@domain/rentals/rental';
 import {partyName} from '@/entities/order/model/words';
 import {useOnline} from '@/shared/connectivity/connectivity';
-import {call} from '@/shared/firebase/call';
 import {Button} from '@/shared/ui/Button';
 import {ConfirmSheet} from '@/shared/ui/ConfirmSheet';
+import {cancelAsOwner} from '../model/cancelAsOwner';
 
 export function OwnerCancel({rental}: {rental: Rental}): ReactNode {
   const online = useOnline();
@@ -26,7 +26,7 @@ export function OwnerCancel({rental}: {rental: Rental}): ReactNode {
         cancelLabel="Keep rental"
         confirmLabel="Cancel rental"
         disabled={!online}
-        onConfirm={() => call('declineRental', {orderId: rental.id})}
+        onConfirm={() => cancelAsOwner(rental)}
       />
     </>
   );

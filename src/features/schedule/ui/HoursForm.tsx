@@ -1,32 +1,24 @@
-import {useState, type ReactNode} from 'react';
+import type {ReactNode} from 'react';
 import {View} from 'react-native';
 import {formatSlot, slotMinutes, WEEKDAYS} from '@domain/providers/schedule';
 import {formatMinutes} from '@domain/time';
-import {useAction} from '@/shared/actions/useAction';
 import {Button} from '@/shared/ui/Button';
 import {Notice} from '@/shared/ui/Notice';
 import {Text} from '@/shared/ui/Text';
 import {TimeField} from '@/shared/ui/TimeField';
-import type {Edit, Schedule, Times} from '../model/useSchedule';
+import {useHoursForm, type HoursEdit} from '../model/useHoursForm';
+import type {Schedule} from '../model/useSchedule';
 import {WeekdayPicker} from './WeekdayPicker';
 
-const USUAL: Times = {start: '09:00', end: '18:00'};
-
 interface Props {
-  edit: Exclude<Edit, {kind: 'copy'}>;
+  edit: HoursEdit;
   schedule: Schedule;
 }
 
 export function HoursForm({edit, schedule}: Props): ReactNode {
+  const {weekdays, setWeekdays, times, setTimes, save, remove, error} =
+    useHoursForm(edit, schedule);
   const adding = edit.kind === 'add';
-  const [weekdays, setWeekdays] = useState(
-    adding ? edit.weekdays : [edit.slot.weekday],
-  );
-  const [times, setTimes] = useState<Times>(adding ? USUAL : edit.slot);
-  const put = useAction((days: number[]) =>
-    schedule.put(days, times).then(schedule.close),
-  );
-
   return (
     <>
       {adding && (
@@ -53,7 +45,7 @@ export function HoursForm({edit, schedule}: Props): ReactNode {
       <Text variant="caption">
         {formatSlot(times)} · {formatMinutes(slotMinutes(times))}
       </Text>
-      {!!put.error && <Notice tone="danger" message={put.error} />}
+      {!!error && <Notice tone="danger" message={error} />}
       <View className="flex-row flex-wrap gap-2">
         {!adding && (
           <Button
@@ -61,14 +53,14 @@ export function HoursForm({edit, schedule}: Props): ReactNode {
             label="Remove"
             className="grow"
             disabled={!schedule.editable}
-            onPress={() => put.run([])}
+            onPress={remove}
           />
         )}
         <Button
           label="Save hours"
           className="grow-[2]"
           disabled={!schedule.editable || weekdays.length === 0}
-          onPress={() => put.run(weekdays)}
+          onPress={save}
         />
       </View>
     </>
