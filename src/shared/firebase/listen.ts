@@ -1,8 +1,6 @@
 import {isEqual, noop} from 'es-toolkit';
 import {
   doc,
-  getDoc,
-  getDocsFromServer,
   onSnapshot,
   type DocumentSnapshot,
   type QuerySnapshot,
@@ -11,9 +9,9 @@ import type {CollectionName, Collections} from '@domain/records/collections';
 import {fromStored} from '@domain/records/stored';
 import {SECOND} from '@domain/time';
 import {connection} from '../connectivity/connectivity';
-import {answerTo} from './answerTo';
 import {firebase} from './client';
 import {toFirestoreQuery, type Query} from './query';
+import {contentOf} from './read';
 import {isDenied} from './streams';
 
 export type Stop = () => void;
@@ -67,11 +65,6 @@ function listen<Snapshot extends DocumentSnapshot | QuerySnapshot, Value>(
   return stopAll(unsubscribe, () => clearTimeout(late));
 }
 
-const contentOf = <Name extends CollectionName>(
-  snapshot: DocumentSnapshot,
-): Collections[Name] | null =>
-  snapshot.exists() ? (fromStored(snapshot) as Collections[Name]) : null;
-
 /** Gives null for a document that doesn't exist, or is not this person's to read. */
 export function watchDoc<Name extends CollectionName>(
   from: Name,
@@ -100,23 +93,4 @@ export function watchQuery<Name extends CollectionName>(
     onValue,
     onError,
   );
-}
-
-/** One reading of a document, or null if it doesn't exist. It throws as `call` does. */
-export const readDoc = async <Name extends CollectionName>(
-  from: Name,
-  id: string,
-): Promise<Collections[Name] | null> =>
-  contentOf<Name>(await answerTo(() => getDoc(doc(firebase().db, from, id))));
-
-/** All that a query finds, read `query.limit` items at a time. It throws as `call` does. */
-export async function readAll<Name extends CollectionName>(
-  query: Query<Name>,
-): Promise<Collections[Name][]> {
-  const {docs} = await answerTo(() =>
-    getDocsFromServer(toFirestoreQuery(query)),
-  );
-  const items = docs.map(fromStored) as Collections[Name][];
-  const after = items[query.limit - 1];
-  return after ? [...items, ...(await readAll({...query, after}))] : items;
 }

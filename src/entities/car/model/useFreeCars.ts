@@ -1,12 +1,6 @@
 import {useEffect} from 'react';
-import type {Paise} from '@domain/money';
 import type {RentalCar} from '@domain/rentals/car';
-import {
-  daysCharged,
-  isFreeDuring,
-  rentalTotal,
-  type RentalPeriod,
-} from '@domain/rentals/period';
+import {isFreeDuring, type RentalPeriod} from '@domain/rentals/period';
 import {useUid} from '@/entities/account/model/account';
 import {usePages, type Pages} from '@/shared/firebase/usePages';
 import {listedCars, type CarFilter} from '../api/queries';
@@ -38,18 +32,4 @@ export function useFreeCars(
     items: items.filter(isOnOffer),
     loadingMore: loadingMore || barren,
   };
-}
-
-export interface PricedCar {
-  car: RentalCar;
-  days: number;
-  total: Paise;
-}
-
-/** Null while it is being looked for, and when no car is free. */
-export function useCheapestCar(search: CarSearch | null): PricedCar | null {
-  const [car] = useFreeCars(search, 3).items;
-  return search && car
-    ? {car, days: daysCharged(search), total: rentalTotal(car, search)}
-    : null;
 }

@@ -2,7 +2,7 @@ import {useState, type ReactNode} from 'react';
 import {View} from 'react-native';
 import type {Rental} from '@domain/rentals/rental';
 import {counted} from '@domain/words';
-import {partyName} from '@/entities/order/model/words';
+import {partyName} from '@/entities/order/model/partyWords';
 import {useOnline} from '@/shared/connectivity/connectivity';
 import {Button} from '@/shared/ui/Button';
 import {ConfirmSheet} from '@/shared/ui/ConfirmSheet';

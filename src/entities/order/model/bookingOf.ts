@@ -1,6 +1,6 @@
 import {booking, type Booking} from '@domain/contract/booking';
 import type {Order} from '@domain/orders/order';
-import {readDoc} from '@/shared/firebase/listen';
+import {readDoc} from '@/shared/firebase/read';
 
 /** The form that its customer filled in to place this order. */
 export async function bookingOf(order: Order): Promise<Booking> {

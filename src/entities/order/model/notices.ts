@@ -8,7 +8,8 @@ import {
 } from '@domain/orders/order';
 import type {Instant} from '@domain/time';
 import type {Notice} from '@/shared/ports/notifier';
-import {partyName, statusWords} from './words';
+import {partyName} from './partyWords';
+import {statusWords} from './statusWords';
 
 /** The endings that each side brings about, and so needn't be told of. */
 const OWN_ENDINGS: Record<Side, readonly Ending[]> = {

@@ -2,7 +2,7 @@ import type {Booking} from '@domain/contract/booking';
 import type {Paise} from '@domain/money';
 import {isRefusal} from '@/shared/actions/failure';
 import {call} from '@/shared/firebase/call';
-import {draftOrderId, renewDraftOrderId} from './drafts';
+import {draftOrderId, renewDraftOrderId} from './draftOrders';
 
 /** Places a draft at the total that the customer saw, and gives the id of the order to pay. */
 export async function placeDraft(

@@ -5,7 +5,7 @@ import type {Order} from '@domain/orders/order';
 import {serverNow} from '@/shared/clock/serverClock';
 import {call} from '@/shared/firebase/call';
 import {useKeptPings} from './latestPing';
-import {PROVIDER_NOUNS} from './words';
+import {PROVIDER_NOUNS} from './partyWords';
 
 function termsOf(order: Order, fee: Paise): string {
   const paid = order.paymentState === 'paid';

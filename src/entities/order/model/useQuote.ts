@@ -5,7 +5,7 @@ import {isRefusal} from '@/shared/actions/failure';
 import {call} from '@/shared/firebase/call';
 import type {LoadStatus} from '@/shared/firebase/useLive';
 import {useReply} from '@/shared/firebase/useReply';
-import {draftOrderId} from './drafts';
+import {draftOrderId} from './draftOrders';
 
 export interface Quoting {
   /** `idle` while there is no trip to price. Once `ready`, there is a quote or a refusal. */

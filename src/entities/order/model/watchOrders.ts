@@ -10,7 +10,7 @@ import {
 import {openOrders} from '../api/queries';
 import {useSeenMessages} from './chat';
 import {useKeptContacts} from './contacts';
-import {retireDraftOf} from './drafts';
+import {retireDraftOf} from './draftOrders';
 import {undoRefusedSteps, useTakenSteps} from './jobProgress';
 import {
   forgetOrder,

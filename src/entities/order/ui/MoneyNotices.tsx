@@ -1,8 +1,7 @@
 import type {ReactNode} from 'react';
 import type {Order} from '@domain/orders/order';
 import {Notice} from '@/shared/ui/Notice';
-import {refundWords} from '../model/refundWords';
-import {feeWords} from '../model/words';
+import {feeWords, refundWords} from '../model/moneyWords';
 
 /** The customer's refund and cancellation fee, where there are any. */
 export function MoneyNotices({order}: {order: Order}): ReactNode {

@@ -9,9 +9,9 @@ import {Avatar} from '@/shared/ui/Avatar';
 import {Score} from '@/shared/ui/Score';
 import {Text} from '@/shared/ui/Text';
 import {useContacts} from '../model/contacts';
+import {partyName, sideName} from '../model/partyWords';
 import {isUnderWay} from '../model/stages';
 import {useSide} from '../model/useSide';
-import {partyName, sideName} from '../model/words';
 import {CallButton} from './CallButton';
 import {ChatButton} from './ChatButton';
 

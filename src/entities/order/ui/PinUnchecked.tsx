@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
 import type {Order} from '@domain/orders/order';
 import {Notice} from '@/shared/ui/Notice';
-import {PROVIDER_NOUNS} from '../model/words';
+import {PROVIDER_NOUNS} from '../model/partyWords';
 
 export function PinUnchecked({order}: {order: Order}): ReactNode {
   return (

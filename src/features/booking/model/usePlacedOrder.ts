@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import type {Order, Service} from '@domain/orders/order';
-import {useDraftOrder} from '@/entities/order/model/drafts';
+import {useDraftOrder} from '@/entities/order/model/draftOrders';
 import {useKnownOrders} from '@/entities/order/model/knownOrders';
 import {useLeaveWhenBooked} from '@/entities/order/model/useLeaveWhenBooked';
 

@@ -1,6 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
 import {DAY} from '@domain/time';
-import {useCheapestCar, type PricedCar} from '@/entities/car/model/useFreeCars';
+import {
+  useCheapestCar,
+  type PricedCar,
+} from '@/entities/car/model/useCheapestCar';
 import {
   useRentalSearch,
   type OutstationDraft,

@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useEffect} from 'react';
 import type {RentalCar} from '@domain/rentals/car';
 import {rentalTotal, type RentalPeriod} from '@domain/rentals/period';
-import {draftOrderId} from '@/entities/order/model/drafts';
+import {draftOrderId} from '@/entities/order/model/draftOrders';
 import {placeDraft} from '@/entities/order/model/placeDraft';
 import {useAction, type Action} from '@/shared/actions/useAction';
 import {call} from '@/shared/firebase/call';

@@ -5,7 +5,7 @@ import {FUEL_LEVELS, STAGE_NAMES} from '@/entities/car/model/words';
 import {InspectionRecord} from '@/entities/car/ui/InspectionRecord';
 import {RentedCar} from '@/entities/car/ui/RentedCar';
 import {SubmitBar} from '@/entities/car/ui/SubmitBar';
-import {partyName} from '@/entities/order/model/words';
+import {partyName} from '@/entities/order/model/partyWords';
 import {PhotoField} from '@/entities/photo/ui/PhotoField';
 import {Card} from '@/shared/ui/Card';
 import {ChoiceChips} from '@/shared/ui/ChoiceChips';

@@ -3,9 +3,9 @@ import {useCallback} from 'react';
 import {otherSide, type Order} from '@domain/orders/order';
 import {markChatRead} from '@/entities/order/model/chat';
 import {useContacts} from '@/entities/order/model/contacts';
+import {partyName, PROVIDER_NOUNS} from '@/entities/order/model/partyWords';
 import {isUnderWay} from '@/entities/order/model/stages';
 import {useSide} from '@/entities/order/model/useSide';
-import {partyName, PROVIDER_NOUNS} from '@/entities/order/model/words';
 
 interface Chat {
   name: string;

@@ -4,7 +4,7 @@ import {View} from 'react-native';
 import {SERVICE_NAMES, type Order} from '@domain/orders/order';
 import type {Instant} from '@domain/time';
 import {routeOf} from '@/entities/order/model/routeOf';
-import {statusWords} from '@/entities/order/model/words';
+import {statusWords} from '@/entities/order/model/statusWords';
 import {SERVICE_ICONS} from '@/entities/order/ui/serviceIcons';
 import {UnreadBadge} from '@/entities/order/ui/UnreadBadge';
 import {Badge} from '@/shared/ui/Badge';

@@ -12,7 +12,7 @@ import {currentUid} from '@/entities/account/model/account';
 import {payoutsIn} from '@/entities/provider/api/queries';
 import {useEarnings} from '@/entities/provider/model/useEarnings';
 import {useNow} from '@/shared/clock/useNow';
-import {readAll} from '@/shared/firebase/listen';
+import {readAll} from '@/shared/firebase/read';
 import type {LoadStatus} from '@/shared/firebase/useLive';
 import {ports} from '@/shared/ports/ports';
 

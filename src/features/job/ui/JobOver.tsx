@@ -2,7 +2,7 @@ import {StackActions, useNavigation} from '@react-navigation/native';
 import type {ComponentProps, ReactNode} from 'react';
 import {formatRupees} from '@domain/money';
 import {earningsOf, type Order} from '@domain/orders/order';
-import {statusWords} from '@/entities/order/model/words';
+import {statusWords} from '@/entities/order/model/statusWords';
 import {UnsentNotice} from '@/entities/order/ui/UnsentNotice';
 import {serverNow} from '@/shared/clock/serverClock';
 import {Button} from '@/shared/ui/Button';

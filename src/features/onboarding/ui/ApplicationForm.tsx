@@ -10,9 +10,9 @@ import {Notice} from '@/shared/ui/Notice';
 import {Screen} from '@/shared/ui/Screen';
 import {Section} from '@/shared/ui/Section';
 import {useApplication} from '../model/useApplication';
+import {MODE_NAMES} from '../model/words';
 import {ApplicationIntro} from './ApplicationIntro';
 import {VehicleFields} from './VehicleFields';
-import {MODE_NAMES} from './words';
 
 const MODE_ICONS = {
   foot: 'walk',

@@ -4,7 +4,7 @@ import {ROLE_LOOKS} from '@/entities/account/ui/roleLooks';
 import {useStanding} from '@/entities/provider/model/profiles';
 import {STANDING_NAMES} from '@/entities/provider/model/standingWords';
 import {Notice} from '@/shared/ui/Notice';
-import {ONCE_APPROVED} from './words';
+import {ONCE_APPROVED} from '../model/words';
 
 /** Why the form is open, and what sending it will do. */
 export function ApplicationIntro({kind}: {kind: ProviderKind}): ReactNode {

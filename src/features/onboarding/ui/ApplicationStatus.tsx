@@ -11,7 +11,7 @@ import {EmptyState} from '@/shared/ui/EmptyState';
 import {FactRow} from '@/shared/ui/FactRow';
 import {Screen} from '@/shared/ui/Screen';
 import {Section} from '@/shared/ui/Section';
-import {MODE_NAMES, ONCE_APPROVED} from './words';
+import {MODE_NAMES, ONCE_APPROVED} from '../model/words';
 
 function Verdict({profile}: {profile: ProviderProfile}): ReactNode {
   const {status, reason} = standingOf(profile);

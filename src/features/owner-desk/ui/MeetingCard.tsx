@@ -5,7 +5,7 @@ import {dayOf, formatMoment, MINUTE} from '@domain/time';
 import {STAGE_NAMES} from '@/entities/car/model/words';
 import {InspectButton} from '@/entities/car/ui/InspectButton';
 import {RentedCar} from '@/entities/car/ui/RentedCar';
-import {partyName} from '@/entities/order/model/words';
+import {partyName} from '@/entities/order/model/partyWords';
 import {UnreadBadge} from '@/entities/order/ui/UnreadBadge';
 import {useNow} from '@/shared/clock/useNow';
 import {Badge} from '@/shared/ui/Badge';

@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import type {PropsWithChildren, ReactNode} from 'react';
 import {Pressable} from 'react-native';
 import type {Rental} from '@domain/rentals/rental';
-import {partyName} from '@/entities/order/model/words';
+import {partyName} from '@/entities/order/model/partyWords';
 import {Card} from '@/shared/ui/Card';
 
 interface Props extends PropsWithChildren {

@@ -7,7 +7,7 @@ import {PeriodSummary} from '@/entities/car/ui/PeriodSummary';
 import {RentedCar} from '@/entities/car/ui/RentedCar';
 import {RequestAnswers} from '@/entities/car/ui/RequestAnswers';
 import {TimeLeft} from '@/entities/car/ui/TimeLeft';
-import {partyName} from '@/entities/order/model/words';
+import {partyName} from '@/entities/order/model/partyWords';
 import {Score} from '@/shared/ui/Score';
 import {Text} from '@/shared/ui/Text';
 import {RentalCard} from './RentalCard';

@@ -1,5 +1,5 @@
 import type {RentalCar} from '@domain/rentals/car';
-import type {StatusWords} from '@/entities/order/model/words';
+import type {StatusWords} from '@/entities/order/model/statusWords';
 
 /** Whether customers can find the car, and why not. */
 export function listingWords(car: RentalCar): StatusWords {

@@ -2,7 +2,7 @@ import {choiceOf} from '@domain/fares/quote';
 import type {LaterTimes} from '@domain/orders/lapsedSlot';
 import type {Order} from '@domain/orders/order';
 import {bookingOf} from '@/entities/order/model/bookingOf';
-import {moveDraftOf} from '@/entities/order/model/drafts';
+import {moveDraftOf} from '@/entities/order/model/draftOrders';
 import {call} from '@/shared/firebase/call';
 
 /** Moves an unpaid order to later times at today's price, which then shows before it is paid. */

@@ -1,6 +1,6 @@
 import type {ReactNode} from 'react';
 import {takesCash, type Order, type PayMethod} from '@domain/orders/order';
-import {PROVIDER_NOUNS} from '@/entities/order/model/words';
+import {PROVIDER_NOUNS} from '@/entities/order/model/partyWords';
 import {ChoiceCards, type Choice} from '@/shared/ui/ChoiceCards';
 import {Section} from '@/shared/ui/Section';
 

@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import type {Order, PaymentState} from '@domain/orders/order';
 import {draftFromOrder} from '@/entities/order/model/draftFromOrder';
-import {statusWords} from '@/entities/order/model/words';
+import {statusWords} from '@/entities/order/model/statusWords';
 import {serverNow} from '@/shared/clock/serverClock';
 import {EmptyState} from '@/shared/ui/EmptyState';
 import {Screen} from '@/shared/ui/Screen';

@@ -10,7 +10,7 @@ import type {ProviderKind} from '@domain/providers/provider';
 import {CLASS_NAMES} from '@domain/providers/vehicle';
 import {dayOf, formatDay, formatTime, type Instant} from '@domain/time';
 import {routeWords} from '@/entities/order/model/routeWords';
-import {statusWords} from '@/entities/order/model/words';
+import {statusWords} from '@/entities/order/model/statusWords';
 
 export interface Fact {
   label: string;

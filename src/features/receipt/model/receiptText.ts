@@ -6,12 +6,8 @@ import {
   type Order,
   type Side,
 } from '@domain/orders/order';
-import {
-  feeWords,
-  partyName,
-  paymentWords,
-  sideName,
-} from '@/entities/order/model/words';
+import {feeWords, paymentWords} from '@/entities/order/model/moneyWords';
+import {partyName, sideName} from '@/entities/order/model/partyWords';
 import {factsOf, placesOf, timelineOf, type Fact} from './facts';
 
 const line = ({label, value}: Fact): string => `${label}: ${value}`;

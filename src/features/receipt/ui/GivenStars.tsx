@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
 import {otherSide, type Order, type Side} from '@domain/orders/order';
-import {sideName} from '@/entities/order/model/words';
+import {sideName} from '@/entities/order/model/partyWords';
 import {Button} from '@/shared/ui/Button';
 import {Stars} from '@/shared/ui/Stars';
 import {Text} from '@/shared/ui/Text';

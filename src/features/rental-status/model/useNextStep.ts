@@ -4,9 +4,9 @@ import {otherSide} from '@domain/orders/order';
 import type {Rental} from '@domain/rentals/rental';
 import {useContacts} from '@/entities/order/model/contacts';
 import {draftFromOrder} from '@/entities/order/model/draftFromOrder';
+import {sideName} from '@/entities/order/model/partyWords';
 import {isUnderWay} from '@/entities/order/model/stages';
 import {useSide} from '@/entities/order/model/useSide';
-import {sideName} from '@/entities/order/model/words';
 import {ports} from '@/shared/ports/ports';
 import type {Button} from '@/shared/ui/Button';
 

@@ -3,7 +3,7 @@ import type {ReactNode} from 'react';
 import {formatRupees} from '@domain/money';
 import {earningsOf, type Side} from '@domain/orders/order';
 import type {Rental} from '@domain/rentals/rental';
-import {paymentWords} from '@/entities/order/model/words';
+import {paymentWords} from '@/entities/order/model/moneyWords';
 import {Card} from '@/shared/ui/Card';
 import {Divider} from '@/shared/ui/Divider';
 import {Row} from '@/shared/ui/Row';

@@ -1,6 +1,6 @@
 import {useState, type ReactNode} from 'react';
 import type {Rental} from '@domain/rentals/rental';
-import {partyName} from '@/entities/order/model/words';
+import {partyName} from '@/entities/order/model/partyWords';
 import {useOnline} from '@/shared/connectivity/connectivity';
 import {Button} from '@/shared/ui/Button';
 import {ConfirmSheet} from '@/shared/ui/ConfirmSheet';

@@ -4,7 +4,7 @@ import type {OrderStatus, Side} from '@domain/orders/order';
 import type {Rental} from '@domain/rentals/rental';
 import {SECOND} from '@domain/time';
 import {TimeLeft} from '@/entities/car/ui/TimeLeft';
-import {statusWords} from '@/entities/order/model/words';
+import {statusWords} from '@/entities/order/model/statusWords';
 import {useNow} from '@/shared/clock/useNow';
 import {Card} from '@/shared/ui/Card';
 import {Notice} from '@/shared/ui/Notice';

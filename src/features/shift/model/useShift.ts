@@ -11,7 +11,7 @@ import {SECOND, type Instant} from '@domain/time';
 import {formatWhen} from '@domain/when';
 import {useRole} from '@/entities/account/model/account';
 import {useCurrentJob} from '@/entities/order/model/jobProgress';
-import {PROVIDER_NOUNS} from '@/entities/order/model/words';
+import {PROVIDER_NOUNS} from '@/entities/order/model/partyWords';
 import {forgetPosition, readPosition} from '@/entities/provider/model/position';
 import {useOnlineKind, useProfile} from '@/entities/provider/model/profiles';
 import {STANDING_NAMES} from '@/entities/provider/model/standingWords';

@@ -1,7 +1,7 @@
 import {useEffect} from 'react';
 import type {Order} from '@domain/orders/order';
 import {keepOnlyOpen} from '@/entities/order/model/knownOrders';
-import {partyName} from '@/entities/order/model/words';
+import {partyName} from '@/entities/order/model/partyWords';
 import {call} from '@/shared/firebase/call';
 import {useLiveDoc} from '@/shared/firebase/useLive';
 import {ports} from '@/shared/ports/ports';

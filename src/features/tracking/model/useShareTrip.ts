@@ -4,7 +4,7 @@ import type {Order} from '@domain/orders/order';
 import type {LocationPing} from '@domain/orders/ping';
 import {formatMoment} from '@domain/time';
 import {useLatestPing} from '@/entities/order/model/latestPing';
-import {partyName, sideName} from '@/entities/order/model/words';
+import {partyName, sideName} from '@/entities/order/model/partyWords';
 import {serverNow} from '@/shared/clock/serverClock';
 import {ports} from '@/shared/ports/ports';
 

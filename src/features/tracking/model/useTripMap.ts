@@ -4,7 +4,7 @@ import {nextStop} from '@domain/orders/eta';
 import type {Order} from '@domain/orders/order';
 import {metresBetween, type Point} from '@domain/places/geo';
 import {useLatestPing} from '@/entities/order/model/latestPing';
-import {partyName} from '@/entities/order/model/words';
+import {partyName} from '@/entities/order/model/partyWords';
 import type {MapPin, MapProps} from '@/shared/ports/map';
 
 /** About 30 m, so that a GPS that wanders at a signal doesn't move the map. */

@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import type {Order} from '@domain/orders/order';
-import {statusWords} from '@/entities/order/model/words';
+import {statusWords} from '@/entities/order/model/statusWords';
 import {MoneyNotices} from '@/entities/order/ui/MoneyNotices';
 import {RouteSummary} from '@/entities/order/ui/RouteSummary';
 import {serverNow} from '@/shared/clock/serverClock';

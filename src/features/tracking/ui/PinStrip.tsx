@@ -1,7 +1,7 @@
 import {useState, type ReactNode} from 'react';
 import {Pressable, View} from 'react-native';
 import type {Order} from '@domain/orders/order';
-import {PROVIDER_NOUNS} from '@/entities/order/model/words';
+import {PROVIDER_NOUNS} from '@/entities/order/model/partyWords';
 import {useOnline} from '@/shared/connectivity/connectivity';
 import {ConfirmSheet} from '@/shared/ui/ConfirmSheet';
 import {IconButton} from '@/shared/ui/IconButton';

@@ -1,7 +1,7 @@
 import {useState, type ReactNode} from 'react';
 import {View} from 'react-native';
 import type {Order} from '@domain/orders/order';
-import {PROVIDER_NOUNS} from '@/entities/order/model/words';
+import {PROVIDER_NOUNS} from '@/entities/order/model/partyWords';
 import {callForHelp} from '@/shared/actions/callForHelp';
 import {Button} from '@/shared/ui/Button';
 import {IconButton} from '@/shared/ui/IconButton';

@@ -4,7 +4,7 @@ import {View} from 'react-native';
 import {formatRupees} from '@domain/money';
 import {canMove} from '@domain/orders/lifecycle';
 import type {Order} from '@domain/orders/order';
-import {paymentWords} from '@/entities/order/model/words';
+import {paymentWords} from '@/entities/order/model/moneyWords';
 import {CancelOrder} from '@/entities/order/ui/CancelOrder';
 import {Button} from '@/shared/ui/Button';
 import {Text} from '@/shared/ui/Text';

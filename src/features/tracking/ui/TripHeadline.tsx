@@ -2,7 +2,7 @@ import type {ReactNode} from 'react';
 import {nextStop} from '@domain/orders/eta';
 import {awaitsPickup} from '@domain/orders/lifecycle';
 import type {Order} from '@domain/orders/order';
-import {PROVIDER_NOUNS} from '@/entities/order/model/words';
+import {PROVIDER_NOUNS} from '@/entities/order/model/partyWords';
 import {Notice} from '@/shared/ui/Notice';
 import {headlineOf} from '../model/headline';
 import {useSilence} from '../model/useSilence';

@@ -1,10 +1,9 @@
-import {capitalize} from 'es-toolkit';
-import {formatRupees} from '@domain/money';
-import type {Ending, Order, PaymentState, Side} from '@domain/orders/order';
+import type {Ending, Order, Side} from '@domain/orders/order';
 import type {ProviderKind} from '@domain/providers/provider';
 import {type Instant} from '@domain/time';
 import {formatWhen} from '@domain/when';
 import type {Tone} from '@/shared/theme/tones';
+import {PROVIDER_NOUNS} from './partyWords';
 import {isScheduled} from './stages';
 
 export interface Label {
@@ -17,12 +16,6 @@ export interface StatusWords extends Label {
   /** One sentence on where things stand. */
   detail: string;
 }
-
-export const PROVIDER_NOUNS: Record<ProviderKind, string> = {
-  driver: 'driver',
-  delivery: 'delivery person',
-  owner: 'owner',
-};
 
 type Row = [
   label: string,
@@ -193,54 +186,3 @@ export function statusWords(
   const [label, tone, customer, provider = customer] = rowOf(order, now);
   return {label, tone, detail: side === 'customer' ? customer : provider};
 }
-
-const PAYMENT_LABELS: Record<PaymentState, Label> = {
-  charging: {label: 'Confirming payment', tone: 'warning'},
-  declined: {label: 'Payment failed', tone: 'danger'},
-  paid: {label: 'Paid online', tone: 'success'},
-  refunding: {label: 'Refund pending', tone: 'warning'},
-  refunded: {label: 'Refunded', tone: 'info'},
-};
-
-/** Whether it is paid, or cash is due. */
-export function paymentWords(order: Order, side: Side): Label {
-  const {status, open, payMethod, paymentState} = order;
-  if (payMethod === 'online' && paymentState) {
-    return PAYMENT_LABELS[paymentState];
-  }
-  if (status === 'awaiting_payment') {
-    return {label: 'Not paid yet', tone: 'warning'};
-  }
-  if (open) {
-    const label = side === 'customer' ? 'Cash due' : 'Cash to collect';
-    return {label, tone: 'warning'};
-  }
-  return status === 'completed'
-    ? {label: 'Paid in cash', tone: 'success'}
-    : {label: 'Fare not charged', tone: 'info'};
-}
-
-const FEE_FATES: Record<PaymentState, string> = {
-  charging: 'is being charged',
-  declined: 'will be added to your next order',
-  paid: 'was charged',
-  refunding: 'is being refunded',
-  refunded: 'was refunded',
-};
-
-/** What became of the customer's cancellation fee, if there was one. */
-export const feeWords = ({fee}: Order): string | null =>
-  fee &&
-  `A 10% cancellation fee of ${formatRupees(fee.amount)} ${FEE_FATES[fee.state]}.`;
-
-/** "Customer", "Renter", "Driver", "Delivery person" or "Owner". */
-export function sideName(order: Order, side: Side): string {
-  if (side === 'provider') {
-    return capitalize(PROVIDER_NOUNS[order.kind]);
-  }
-  return order.service === 'rental' ? 'Renter' : 'Customer';
-}
-
-/** That side's name, or their part in the order once their account is deleted. */
-export const partyName = (order: Order, side: Side): string =>
-  order[side]?.name || sideName(order, side);
