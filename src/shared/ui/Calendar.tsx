@@ -25,8 +25,6 @@ interface Props {
   range?: DayRange | null;
   /** Struck through, and closed to taps. */
   unavailable?: readonly Day[];
-  /** Dotted days, and the word for what the dot means. */
-  marked?: {days: readonly Day[]; meaning: string};
   /** Without it, the calendar is only for reading. */
   onPick?: (day: Day) => unknown;
 }
@@ -37,7 +35,6 @@ export function Calendar({
   selected = [],
   range,
   unavailable = [],
-  marked,
   onPick,
 }: Props): ReactNode {
   const today = dayOf(serverNow());
@@ -97,7 +94,6 @@ export function Calendar({
                 joinsAfter={inRange(day) && day !== range?.end}
                 outOfBounds={day < min || day > max}
                 unavailable={unavailable.includes(day)}
-                mark={marked?.days.includes(day) ? marked.meaning : undefined}
                 onPick={onPick}
               />
             ) : (

@@ -31,8 +31,6 @@ interface Props {
   joinsAfter: boolean;
   outOfBounds: boolean;
   unavailable: boolean;
-  /** Draws a dot, and is what a screen reader says of it. */
-  mark?: string;
   onPick?: (day: Day) => unknown;
 }
 
@@ -44,14 +42,12 @@ export function CalendarDay({
   joinsAfter,
   outOfBounds,
   unavailable,
-  mark,
   onPick,
 }: Props): ReactNode {
   const spoken = compact([
     formatDay(day, 'dddd, D MMMM YYYY'),
     (chosen || joinsBefore) && 'selected',
     unavailable && 'unavailable',
-    mark,
   ]);
   return (
     <Pressable
@@ -70,9 +66,6 @@ export function CalendarDay({
         <Text className={number({closed: outOfBounds, unavailable, chosen})}>
           {formatDay(day, 'D')}
         </Text>
-        {!!mark && (
-          <View className="absolute bottom-0.5 h-1.5 w-1.5 rounded-full bg-star" />
-        )}
       </View>
     </Pressable>
   );

@@ -20,16 +20,9 @@ interface Picking {
   onChange: (at: Instant) => void;
   min?: Instant;
   max?: Instant;
-  unavailable?: readonly Day[];
 }
 
-function DayThenTime({
-  value,
-  onChange,
-  min,
-  max,
-  unavailable,
-}: Picking): ReactNode {
+function DayThenTime({value, onChange, min, max}: Picking): ReactNode {
   const [day, setDay] = useState<Day | null>(null);
   return day ? (
     <>
@@ -51,7 +44,6 @@ function DayThenTime({
       min={min ? dayOf(Math.ceil(min / TIME_STEP) * TIME_STEP) : undefined}
       max={max ? dayOf(max) : undefined}
       selected={value ? [dayOf(value)] : []}
-      unavailable={unavailable}
       onPick={setDay}
     />
   );
@@ -62,7 +54,6 @@ export function DateTimeField({
   onChange,
   min,
   max,
-  unavailable,
   ...field
 }: Picking & FieldProps): ReactNode {
   const [open, setOpen] = useState(false);
@@ -81,7 +72,7 @@ export function DateTimeField({
         icon="calendar-clock-outline"
         title={field.label}>
         <DayThenTime
-          {...{value, min, max, unavailable}}
+          {...{value, min, max}}
           onChange={at => {
             onChange(at);
             setOpen(false);

@@ -3,25 +3,18 @@ import {View} from 'react-native';
 import {EmptyState} from './EmptyState';
 import {useAnnouncement} from './useAnnouncement';
 
-interface Props {
-  title?: string;
-  message?: string;
-  onRetry?: () => unknown;
-}
+const TITLE = 'This didn’t load';
+const MESSAGE = 'Check your connection and try again.';
 
-export function ErrorState({
-  title = 'This didn’t load',
-  message = 'Check your connection and try again.',
-  onRetry,
-}: Props): ReactNode {
-  useAnnouncement(`${title}. ${message}`);
+export function ErrorState({onRetry}: {onRetry?: () => unknown}): ReactNode {
+  useAnnouncement(`${TITLE}. ${MESSAGE}`);
   return (
     <View role="alert" className="grow">
       <EmptyState
         icon="cloud-alert-outline"
         tone="danger"
-        title={title}
-        message={message}
+        title={TITLE}
+        message={MESSAGE}
         action={onRetry && {label: 'Retry', onPress: onRetry}}
       />
     </View>

@@ -7,11 +7,10 @@ import {
 } from 'react-hook-form';
 import {TextField, type TextFieldProps} from './TextField';
 
-interface Props<
-  Values extends FieldValues,
-  Context,
-  Output,
-> extends TextFieldProps {
+interface Props<Values extends FieldValues, Context, Output> extends Omit<
+  TextFieldProps,
+  'value' | 'onChangeText'
+> {
   control: Control<Values, Context, Output>;
   name: FieldPath<Values>;
 }
@@ -21,7 +20,6 @@ export function FormField<Values extends FieldValues, Context, Output>({
   control,
   name,
   error,
-  onChangeText,
   ...props
 }: Props<Values, Context, Output>): ReactNode {
   const {field, fieldState} = useController({control, name});
@@ -31,10 +29,7 @@ export function FormField<Values extends FieldValues, Context, Output>({
       value={String(field.value ?? '')}
       error={fieldState.error?.message ?? error}
       onBlur={field.onBlur}
-      onChangeText={text => {
-        field.onChange(text);
-        onChangeText?.(text);
-      }}
+      onChangeText={field.onChange}
       {...props}
     />
   );

@@ -10,7 +10,6 @@ import {useLockedPress} from './useLockedPress';
 const variants = {
   plain: '',
   soft: 'bg-info-soft',
-  go: 'bg-go',
   floating: 'border border-line bg-card shadow-lg',
 };
 
@@ -32,7 +31,7 @@ export function IconButton({
   label,
   onPress,
   variant = 'plain',
-  tone = variant === 'go' ? 'inverse' : 'info',
+  tone = 'info',
   disabled = false,
   className,
 }: Props): ReactNode {

@@ -8,21 +8,18 @@ import {MapPanel, type MapPanelProps} from './MapPanel';
 
 const CONTROLS_GAP = 12;
 
-interface Props extends MapPanelProps, Omit<MapProps, 'dark' | 'bottomInset'> {
-  /** Floats over the top of the map, such as a note that the position is old. */
-  banner?: ReactNode;
+interface Props
+  extends MapPanelProps, Omit<MapProps, 'dark' | 'bottomInset' | 'onGrab'> {
   /** Floating round buttons, just above the panel. */
   controls?: ReactNode;
 }
 
 /** A full-screen map under a panel. It follows `frame` until the user drags it. */
 export function MapStage({
-  banner,
   controls,
   footer,
   children,
   frame,
-  onGrab,
   ...map
 }: Props): ReactNode {
   const {Map} = ports();
@@ -38,15 +35,9 @@ export function MapStage({
           dark={dark}
           frame={following ? frame : null}
           bottomInset={panelHeight}
-          onGrab={() => {
-            setFollowing(false);
-            onGrab?.();
-          }}
+          onGrab={() => setFollowing(false)}
         />
       </View>
-      {!!banner && (
-        <View className="absolute left-4 right-4 top-4">{banner}</View>
-      )}
       <View
         className="absolute right-4 flex-row gap-3"
         style={{bottom: panelHeight + CONTROLS_GAP}}>

@@ -25,8 +25,6 @@ interface Props {
   tone?: keyof typeof ICONS;
   icon?: IconName;
   action?: Action;
-  /** For text that keeps changing, such as a count of seconds. */
-  unannounced?: boolean;
 }
 
 export function Notice({
@@ -35,12 +33,11 @@ export function Notice({
   tone = 'info',
   icon = ICONS[tone],
   action,
-  unannounced,
 }: Props): ReactNode {
   const role = tone === 'danger' ? 'alert' : 'status';
-  useAnnouncement(unannounced || tone === 'info' ? null : message);
+  useAnnouncement(tone === 'info' ? null : message);
   return (
-    <View role={unannounced ? undefined : role} className={notice({tone})}>
+    <View role={role} className={notice({tone})}>
       <Icon name={icon} size={22} tone={tone} />
       <View className="flex-1 justify-center gap-0.5">
         {!!title && (

@@ -1,4 +1,3 @@
-import {cn} from '@gluestack-ui/utils/nativewind-utils';
 import type {PropsWithChildren, ReactNode, Ref} from 'react';
 import {ScrollView, View} from 'react-native';
 import {HomeBarSpace} from './HomeBarSpace';
@@ -9,14 +8,12 @@ interface Props extends PropsWithChildren {
   scrollRef?: Ref<ScrollView>;
   /** The main action. It stays in reach, above the keyboard and the home bar. */
   footer?: ReactNode;
-  className?: string;
 }
 
 export function Screen({
   scroll = true,
   scrollRef,
   footer,
-  className,
   children,
 }: Props): ReactNode {
   return (
@@ -27,11 +24,11 @@ export function Screen({
           tabIndex={0}
           keyboardShouldPersistTaps="handled"
           contentContainerClassName="grow">
-          <View className={cn('grow gap-4 p-4', className)}>{children}</View>
+          <View className="grow gap-4 p-4">{children}</View>
           {!footer && <HomeBarSpace />}
         </ScrollView>
       ) : (
-        <View className={cn('flex-1', className)}>{children}</View>
+        <View className="flex-1">{children}</View>
       )}
       {!!footer && (
         <View className="border-t border-line bg-card">

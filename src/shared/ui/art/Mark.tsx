@@ -1,16 +1,10 @@
 import type {ReactNode} from 'react';
 import Svg, {Circle, G, Path} from 'react-native-svg';
 import {usePalette} from '../../theme/appearance';
-import type {Palette} from '../../theme/palette';
-
-interface Props {
-  size?: number;
-  tone?: keyof Palette;
-}
 
 /** Four roads, one for each service, meet in a roundabout. */
-export function Mark({size = 48, tone = 'inverse'}: Props): ReactNode {
-  const colour = usePalette()[tone];
+export function Mark({size}: {size: number}): ReactNode {
+  const colour = usePalette().inverse;
   return (
     <Svg aria-hidden width={size} height={size} viewBox="0 0 96 96">
       <G
