@@ -1,11 +1,6 @@
 import {HOUR} from '@domain/time';
-import {
-  button,
-  fillCourier,
-  ordersPlacedBy,
-  radio,
-  shown,
-} from './support/booking';
+import {fillCourier, ordersPlacedBy} from './support/booking';
+import {button, radio, shown} from './support/locators';
 import {pickPlace, placeField} from './support/places';
 import {expect, test} from './support/test';
 import {gateway, operator} from './support/world';

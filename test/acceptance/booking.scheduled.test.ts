@@ -3,18 +3,16 @@ import {TIMES} from '@domain/limits';
 import {addDays, DAY, dayOf, HOUR, instantOf} from '@domain/time';
 import type {Person} from '../../dev/city/people';
 import {
-  button,
   farAway,
   fillCourier,
   fillRoundTrip,
   ordersPlacedBy,
   pickMoment,
-  radio,
-  shown,
 } from './support/booking';
+import {button, radio, shown, tap} from './support/locators';
 import {pickPlace, placeField} from './support/places';
 import {expect, test} from './support/test';
-import {onlineSwitch, pickUpParcel, tap} from './support/work';
+import {onlineSwitch, pickUpParcel} from './support/work';
 import {operator} from './support/world';
 
 const START = instantOf(addDays(dayOf(Date.now()), 2), '10:00');

@@ -1,5 +1,5 @@
 import type {Page} from '@playwright/test';
-import {button, shown} from './support/booking';
+import {button, shown} from './support/locators';
 import {expect, test} from './support/test';
 import {operator} from './support/world';
 

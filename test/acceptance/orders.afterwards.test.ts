@@ -1,5 +1,5 @@
 import {sum} from 'es-toolkit';
-import {button, radio, shown} from './support/booking';
+import {button, radio, shown} from './support/locators';
 import {expect, test} from './support/test';
 import {lastShared, openFromHistory} from './support/tracking';
 import {gateway, operator} from './support/world';

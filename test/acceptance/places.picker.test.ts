@@ -1,6 +1,6 @@
 import {metresBetween} from '@domain/places/geo';
 import {openProfile} from './support/account';
-import {button, radio, shown} from './support/booking';
+import {button, radio, shown} from './support/locators';
 import {placeField} from './support/places';
 import {expect, test} from './support/test';
 import {operator} from './support/world';

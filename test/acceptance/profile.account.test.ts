@@ -1,6 +1,6 @@
 import type {Page} from '@playwright/test';
 import {openProfile} from './support/account';
-import {button, radio} from './support/booking';
+import {button, radio} from './support/locators';
 import {pickPlace, placeField} from './support/places';
 import {expect, test} from './support/test';
 import {operator} from './support/world';

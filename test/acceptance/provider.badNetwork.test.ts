@@ -1,6 +1,6 @@
-import {button} from './support/booking';
+import {button, tap} from './support/locators';
 import {expect, test} from './support/test';
-import {expectNotice, onlineSwitch, pickUpParcel, tap} from './support/work';
+import {expectNotice, onlineSwitch, pickUpParcel} from './support/work';
 import {operator} from './support/world';
 
 test('a courier job finished offline across a restart keeps its real times and is paid once', async ({

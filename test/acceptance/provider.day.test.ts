@@ -1,8 +1,8 @@
 import Papa from 'papaparse';
 import {formatRupees, providerShare} from '@domain/money';
-import {button} from './support/booking';
+import {button, tap} from './support/locators';
 import {expect, test} from './support/test';
-import {expectNotice, onlineSwitch, pickUpParcel, tap} from './support/work';
+import {expectNotice, onlineSwitch, pickUpParcel} from './support/work';
 import {operator, sms} from './support/world';
 
 test('check 9: a pending provider’s online switch is disabled and says "Awaiting approval"', async ({

@@ -1,17 +1,15 @@
 import {range} from 'es-toolkit';
 import {addDays, dayOf, eachDay, instantOf, type Day} from '@domain/time';
+import {button, openMenuItem, shown} from './support/locators';
 import {
   browse,
-  button,
   carCards,
   datesSheet,
   june,
-  openMenuItem,
   pickPeriod,
   pickTime,
   requestAndPay,
   requestCar,
-  shown,
   tapDays,
   tenToTen,
 } from './support/rentals';

@@ -1,19 +1,16 @@
 import type {Page} from '@playwright/test';
 import {DAY, HOUR} from '@domain/time';
+import {button, openMenuItem, shown, textbox} from './support/locators';
 import type {Phone} from './support/phone';
 import {threeCarPictures} from './support/pictures';
 import {
   browse,
-  button,
   carCards,
   describeCar,
   june,
-  openMenuItem,
   requestAndPay,
   requestCar,
-  shown,
   tenToTen,
-  textbox,
 } from './support/rentals';
 import {expect, test} from './support/test';
 import {operator} from './support/world';

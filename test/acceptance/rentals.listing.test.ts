@@ -1,16 +1,13 @@
+import {button, openMenuItem, shown, textbox} from './support/locators';
 import {threeCarPictures} from './support/pictures';
 import {
   browse,
-  button,
   calendarDay,
   carCards,
   describeCar,
   june,
-  openMenuItem,
   requestCar,
-  shown,
   tenToTen,
-  textbox,
 } from './support/rentals';
 import {expect, test} from './support/test';
 import {operator} from './support/world';

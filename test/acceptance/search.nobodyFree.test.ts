@@ -1,6 +1,7 @@
 import {TIMES} from '@domain/limits';
 import {MINUTE} from '@domain/time';
-import {button, ordersPlacedBy, radio, shown} from './support/booking';
+import {ordersPlacedBy} from './support/booking';
+import {button, radio, shown} from './support/locators';
 import {pickPlace} from './support/places';
 import {expect, test} from './support/test';
 import {gateway, operator} from './support/world';

@@ -1,5 +1,5 @@
 import {MINUTE} from '@domain/time';
-import {button, shown} from './support/booking';
+import {button, shown} from './support/locators';
 import {expect, test} from './support/test';
 import {gateway, operator} from './support/world';
 

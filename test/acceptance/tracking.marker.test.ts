@@ -1,6 +1,7 @@
 import {TIMES} from '@domain/limits';
 import {MINUTE, SECOND} from '@domain/time';
-import {button, fillCourier, shown} from './support/booking';
+import {fillCourier} from './support/booking';
+import {button, shown} from './support/locators';
 import {expect, test} from './support/test';
 import {expectMarkerAt, metresFromMarker} from './support/tracking';
 import {operator} from './support/world';

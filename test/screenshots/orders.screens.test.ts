@@ -1,5 +1,5 @@
 import {randomUUID} from 'node:crypto';
-import {radio} from '../acceptance/support/booking';
+import {radio} from '../acceptance/support/locators';
 import {test} from '../acceptance/support/test';
 import {albumOf} from './support/album';
 import {LONG_CUSTOMER, LONG_PROVIDER, longTrip} from './support/longNames';

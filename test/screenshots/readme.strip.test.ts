@@ -5,7 +5,7 @@ import {BENGALURU} from '../../dev/city/bengaluru';
 import {LISTINGS} from '../../dev/city/cars';
 import {offset} from '../../dev/city/driving';
 import {replayJob} from '../../dev/city/history';
-import {shown} from '../acceptance/support/booking';
+import {shown} from '../acceptance/support/locators';
 import {pickCity, pickPlace} from '../acceptance/support/places';
 import {expect, test} from '../acceptance/support/test';
 import {albumOf, pictureFile} from './support/album';

@@ -1,5 +1,5 @@
 import {DAY, HOUR} from '@domain/time';
-import {radio} from '../acceptance/support/booking';
+import {radio} from '../acceptance/support/locators';
 import {threeCarPictures} from '../acceptance/support/pictures';
 import {pickCity} from '../acceptance/support/places';
 import {test} from '../acceptance/support/test';

@@ -9,18 +9,9 @@ import {
 } from '@domain/time';
 import type {Person} from '../../../dev/city/people';
 import type {Area} from './area';
+import {button, radio} from './locators';
 import {pickPlace} from './places';
 import {operator} from './world';
-
-export const button = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', {name, exact: true});
-
-export const radio = (page: Page, name: string | RegExp) =>
-  page.getByRole('radio', {name, exact: true});
-
-/** Text on the screen in front; those under it on the stack are hidden. */
-export const shown = (page: Page, text: string | RegExp) =>
-  page.getByText(text).filter({visible: true}).first();
 
 export const ordersPlacedBy = ({uid}: Person) =>
   operator.find('orders', {customerId: uid});

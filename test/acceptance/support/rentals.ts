@@ -1,4 +1,4 @@
-import {expect, type Locator, type Page} from '@playwright/test';
+import {expect, type Page} from '@playwright/test';
 import type {RentalPeriod} from '@domain/rentals/period';
 import {
   addDays,
@@ -13,15 +13,8 @@ import {
 import {book} from '../../../dev/city/errands';
 import type {Person} from '../../../dev/city/people';
 import type {Area} from './area';
+import {button, shown, textbox, type Scope} from './locators';
 import {pickCity, pickPlace} from './places';
-
-type Scope = Page | Locator;
-
-export const button = (scope: Scope, name: string | RegExp) =>
-  scope.getByRole('button', {name, exact: true});
-
-export const shown = (scope: Scope, text: string | RegExp) =>
-  scope.getByText(text).filter({visible: true}).first();
 
 /** A date of the month after next, which stands in for June: 0 is the day before its first. */
 export function june(date: number): Day {
@@ -40,11 +33,6 @@ export const requestCar = (
   carId: string,
   period: RentalPeriod,
 ) => book(renter, {service: 'rental', carId, ...period});
-
-export async function openMenuItem(page: Page, name: string) {
-  await button(page, 'Open menu').click();
-  await button(page, name).click();
-}
 
 /** Turns the calendar to that day's month, and gives the day's button. */
 export async function calendarDay(scope: Scope, day: Day) {
@@ -106,9 +94,6 @@ export async function requestAndPay(page: Page, total: string) {
   await button(page, `Pay ${total}`).click();
   await expect(page.getByRole('heading', {name: 'Requested'})).toBeVisible();
 }
-
-export const textbox = (page: Page, name: string) =>
-  page.getByRole('textbox', {name, exact: true});
 
 /** Every field of a new listing but its photos: a Honda City at ₹2,400 a day. */
 export async function describeCar(page: Page, area: Area) {

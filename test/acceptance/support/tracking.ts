@@ -1,12 +1,11 @@
 import {expect, type Page} from '@playwright/test';
 import {metresBetween, type Point} from '@domain/places/geo';
-import {button} from './booking';
+import {button, openMenuItem} from './locators';
 import type {Phone} from './phone';
 
 /** Opens the order whose card says that, from the list of all orders. */
 export async function openFromHistory(page: Page, saying: RegExp) {
-  await button(page, 'Open menu').click();
-  await button(page, 'Orders').click();
+  await openMenuItem(page, 'Orders');
   await expect(
     page.getByRole('heading', {name: 'Orders', exact: true}),
   ).toBeVisible();

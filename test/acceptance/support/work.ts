@@ -1,15 +1,9 @@
 import {expect, type Page} from '@playwright/test';
-import {button} from './booking';
+import {tap} from './locators';
 import type {Phone} from './phone';
 
 export const onlineSwitch = (page: Page) =>
   page.getByRole('switch', {name: /^Online/});
-
-export async function tap(page: Page, ...names: string[]) {
-  for (const name of names) {
-    await button(page, name).click();
-  }
-}
 
 export const pickUpParcel = (page: Page) =>
   tap(page, 'Arrived', 'Picked up', 'Take photo', 'Confirm pick-up');

@@ -1,6 +1,6 @@
 import path from 'node:path';
 import type {Locator} from '@playwright/test';
-import {button, shown} from '../../acceptance/support/booking';
+import {button, shown} from '../../acceptance/support/locators';
 import type {Phone} from '../../acceptance/support/phone';
 import {expect, test} from '../../acceptance/support/test';
 import {findFlaws} from './flaws';
