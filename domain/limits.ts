@@ -55,7 +55,7 @@ export const TIMES = {
   keepMessages: 30 * DAY,
 } as const;
 
-export interface Pace {
+interface Pace {
   most: number;
   per: number;
   /** Begins the refusal: "… Try again in 5 minutes." */

@@ -10,10 +10,7 @@ import {refuseTooling} from './shipped';
 
 const FOLDER = 'build/functions';
 
-const VERSIONS: Record<string, string> = {
-  ...project.devDependencies,
-  ...project.dependencies,
-};
+const VERSIONS: Record<string, string> = project.dependencies;
 
 const packageOf = (path: string) =>
   path.split('/', path.startsWith('@') ? 2 : 1).join('/');
@@ -21,7 +18,9 @@ const packageOf = (path: string) =>
 function versionOf(name: string): string {
   const version = VERSIONS[name];
   if (!version) {
-    throw new Error(`The functions use ${name}, which package.json lacks.`);
+    throw new Error(
+      `The functions use ${name}, which package.json’s dependencies lack.`,
+    );
   }
   return version;
 }

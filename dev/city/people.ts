@@ -45,10 +45,7 @@ function personOf(known: Identity & {uid: string}, clock = Date.now): Person {
 
 export const codeIn = (sms: string): string => sms.match(/\d{6}/)?.[0] ?? '';
 
-export async function signUp(
-  identity: Identity,
-  at = Date.now(),
-): Promise<Person> {
+async function signUp(identity: Identity, at = Date.now()): Promise<Person> {
   const {name, phone, role} = identity;
   let code = '';
   const send = async (_to: string, text: string): Promise<void> => {
@@ -77,7 +74,7 @@ export async function upload(
 }
 
 /** Adds the role and applies for it. A delivery person with no vehicle cycles. */
-export async function apply(
+async function apply(
   person: Person,
   kind: ProviderKind,
   vehicle = person.vehicle,
@@ -93,10 +90,7 @@ export async function apply(
 }
 
 /** Runs the trigger too, rather than wait for the emulator to get round to it. */
-export async function approve(
-  {uid}: Person,
-  kind: ProviderKind,
-): Promise<void> {
+async function approve({uid}: Person, kind: ProviderKind): Promise<void> {
   await decide(profileId(uid, kind), {status: 'approved', reason: ''});
   await TRIGGERS.providerProfiles(localServer, profileId(uid, kind));
 }

@@ -61,7 +61,7 @@ export const courierFare = (
   perKm(route.km, rates.courierPerKmPaise),
 ];
 
-export interface Journey {
+interface Journey {
   scheduledAt: Instant;
   /** Null for one way. */
   returnAt: Instant | null;

@@ -6,7 +6,7 @@ export interface Route {
   minutes: number;
 }
 
-export type Terrain = 'town' | 'outstation';
+type Terrain = 'town' | 'outstation';
 
 /** Rounded before pricing, so that a customer can redo the sum from the receipt. */
 export function routeBetween(

@@ -11,7 +11,7 @@ interface Search<T> extends Origin {
   accepts: (candidate: T) => boolean;
 }
 
-export interface Nearest<T> {
+interface Nearest<T> {
   found: T;
   metres: number;
 }

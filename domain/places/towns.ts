@@ -8,7 +8,7 @@ export interface Town extends Point {
   label: string;
 }
 
-export function townByLabel(label: string): Town | null {
+function townByLabel(label: string): Town | null {
   const [name = ''] = label.split(',');
   const town = ROWS.filter(row => row.startsWith(name))
     .map(readRow)

@@ -22,7 +22,7 @@ export const handoverOpensAt = (rental: RentalPeriod): Instant =>
 
 export type Stage = 'handover' | 'return';
 
-export interface Meeting {
+interface Meeting {
   stage: Stage;
   at: Instant;
 }

@@ -1,7 +1,7 @@
 import {isEqual, uniq} from 'es-toolkit';
 import {fieldOverrides, indexes} from '../../firestore.indexes.json';
 
-export interface Shape {
+interface Shape {
   from: string;
   where: readonly (readonly [field: string, operator: string, ...unknown[]])[];
   orderBy?: readonly [field: string, direction?: string];

@@ -2,7 +2,7 @@ import {readFileSync} from 'node:fs';
 import Papa from 'papaparse';
 import type {Point} from '@domain/places/geo';
 
-export interface RecordedTrip {
+interface RecordedTrip {
   /** Its line in the file. */
   line: number;
   pickup: Point;

@@ -5,7 +5,7 @@ import {phonePath} from '../phoneAddress';
 import type {Remote} from '../remote';
 import {attempt} from './desk';
 
-export interface PagePhone {
+interface PagePhone {
   title: string;
   path: string | undefined;
   /** Null until the phone's page has loaded. */

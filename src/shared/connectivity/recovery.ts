@@ -8,7 +8,7 @@ interface Link {
   report(answering: boolean): void;
 }
 
-export interface Recovery {
+interface Recovery {
   /** Something is late or failed: probe, and restart only if that goes unanswered. */
   check(): void;
   /** The same, at once and with little patience, whatever the backoff. */

@@ -9,7 +9,7 @@ import {firebase} from './client';
 // On a slow link a long batch would otherwise be cut off and begun again for ever.
 const TIME_PER_RECORD = SECOND / 4;
 
-export interface Writes {
+interface Writes {
   set<Name extends CollectionName>(to: Name, record: Collections[Name]): void;
   update<Name extends CollectionName>(
     to: Name,

@@ -17,7 +17,7 @@ export interface OutboxState {
   refused: Refused[];
 }
 
-export interface Outbox {
+interface Outbox {
   store: StoreApi<OutboxState>;
   /** Reads what an earlier run left, and sends until `stop`. */
   start(): Promise<void>;

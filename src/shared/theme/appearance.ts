@@ -2,7 +2,7 @@ import {useColorScheme, useWindowDimensions} from 'react-native';
 import {keptStore} from '../storage/keptStore';
 import {palettes, type Palette} from './palette';
 
-export type ThemeChoice = 'system' | 'light' | 'dark';
+type ThemeChoice = 'system' | 'light' | 'dark';
 export type TextSize = 'standard' | 'large' | 'largest';
 
 export const BODY_POINTS: Record<TextSize, number> = {

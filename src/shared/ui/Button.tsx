@@ -15,7 +15,7 @@ const INKS = {
   link: 'brand',
 } satisfies Record<string, Ink>;
 
-export type ButtonVariant = keyof typeof INKS;
+type ButtonVariant = keyof typeof INKS;
 
 const button = tva({
   base: 'min-h-12 flex-row items-center justify-center gap-2 rounded-xl px-4 py-2 active:opacity-75',

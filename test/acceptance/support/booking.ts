@@ -9,7 +9,7 @@ import {
 } from '@domain/time';
 import type {Person} from '../../../dev/city/people';
 import type {Area} from './area';
-import {button, radio} from './locators';
+import {button, radio, type Scope} from './locators';
 import {pickPlace} from './places';
 import {operator} from './world';
 
@@ -21,10 +21,15 @@ export const farAway = (area: Area) => area.place('Hill Fort', 122_951);
 
 const QUARTERS = ['Early', 'Morning', 'Afternoon', 'Evening'];
 
+export async function tapTime(sheet: Scope, at: Instant) {
+  const quarter = Math.floor((at - instantOf(dayOf(at))) / (6 * HOUR));
+  await radio(sheet, QUARTERS[quarter]!).click();
+  await radio(sheet, formatTime(at)).click();
+}
+
 /** Fills a date and time field with a half hour of this month or the next. */
 export async function pickMoment(page: Page, field: string, at: Instant) {
   const day = dayOf(at);
-  const quarter = Math.floor((at - instantOf(day)) / (6 * HOUR));
   await button(page, new RegExp(`^${field}:`)).click();
   const sheet = page.getByRole('dialog', {name: field});
   const date = sheet.getByRole('button', {
@@ -36,8 +41,7 @@ export async function pickMoment(page: Page, field: string, at: Instant) {
     await nextMonth.click();
   }
   await date.click();
-  await radio(page, QUARTERS[quarter]!).click();
-  await radio(page, formatTime(at)).click();
+  await tapTime(sheet, at);
   await expect(sheet).toBeHidden();
 }
 

@@ -5,7 +5,6 @@ import {
   dayOf,
   formatDay,
   formatTime,
-  HOUR,
   instantOf,
   type Day,
   type Instant,
@@ -13,6 +12,7 @@ import {
 import {book} from '../../../dev/city/errands';
 import type {Person} from '../../../dev/city/people';
 import type {Area} from './area';
+import {tapTime} from './booking';
 import {button, shown, textbox, type Scope} from './locators';
 import {pickCity, pickPlace} from './places';
 
@@ -46,14 +46,9 @@ export async function calendarDay(scope: Scope, day: Day) {
   return button(scope, new RegExp(`^${formatDay(day, 'dddd, D MMMM YYYY')}`));
 }
 
-const PARTS_OF_DAY = ['Early', 'Morning', 'Afternoon', 'Evening'];
-
 export async function pickTime(page: Page, name: string, at: Instant) {
-  const part = Math.floor((at - instantOf(dayOf(at))) / (6 * HOUR));
   await button(page, new RegExp(`^${name}:`)).click();
-  const sheet = page.getByRole('dialog', {name});
-  await sheet.getByRole('radio', {name: PARTS_OF_DAY[part]}).click();
-  await sheet.getByRole('radio', {name: formatTime(at), exact: true}).click();
+  await tapTime(page.getByRole('dialog', {name}), at);
 }
 
 export const datesSheet = (page: Page) =>

@@ -2,7 +2,7 @@ import type {Role} from '@domain/accounts/user';
 import type {DrawerRoutes} from '@/shared/navigation/routes';
 import type {IconName} from '@/shared/ui/Icon';
 
-export type MenuItem = keyof DrawerRoutes;
+type MenuItem = keyof DrawerRoutes;
 
 const WORKER_MENU: MenuItem[] = [
   'Home',

@@ -18,7 +18,7 @@ export const useSeenMessages = keptStore<Partial<Record<string, Seen>>>(
   {},
 );
 
-export const receivedCount = (order: Order, uid: string): number =>
+const receivedCount = (order: Order, uid: string): number =>
   order.messages[otherSide(sideOf(order, uid) ?? 'customer')];
 
 export function useUnreadCount(order: Order): number {

@@ -8,7 +8,7 @@ import {
 import {startField, type MomentField} from './startField';
 import {useBookingForm, type BookingForm} from './useBookingForm';
 
-export interface OutstationForm extends BookingForm<OutstationDraft> {
+interface OutstationForm extends BookingForm<OutstationDraft> {
   start: MomentField;
   end: MomentField;
 }

@@ -13,7 +13,7 @@ import {useBookingForm, type BookingForm} from './useBookingForm';
 import {usePlaceHere} from './usePlaceHere';
 import {useWaits, type Waits} from './useWaits';
 
-export interface TaxiForm extends BookingForm<TaxiDraft> {
+interface TaxiForm extends BookingForm<TaxiDraft> {
   map: Pick<MapProps, 'frame' | 'pins' | 'line'>;
   waits: Waits | undefined;
   tooFar: boolean;

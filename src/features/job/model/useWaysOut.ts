@@ -9,7 +9,7 @@ import {call} from '@/shared/firebase/call';
 import type {IconName} from '@/shared/ui/Icon';
 import {toast} from '@/shared/ui/toast';
 
-export interface WayOut {
+interface WayOut {
   icon: IconName;
   title: string;
   /** When to choose it. */
