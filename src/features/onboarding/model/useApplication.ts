@@ -51,6 +51,6 @@ export function useApplication(
     hasVehicle: needsVehicle(kind, useWatch({control, name: 'mode'})),
     idPhoto,
     idPhotoError: fieldState.error?.message,
-    canSubmit: online && !idPhoto.busy,
+    canSubmit: online && idPhoto.unsent.length === 0,
   };
 }
