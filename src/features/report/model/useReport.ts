@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {compact} from 'es-toolkit';
+import {compact, memoize} from 'es-toolkit';
 import {useState} from 'react';
 import {useController} from 'react-hook-form';
 import {v4 as uuid} from 'uuid';
@@ -35,11 +35,15 @@ export function useReport(orderId: string): Reporting {
   const navigation = useNavigation<ScreenProps<'Report'>['navigation']>();
   const online = useOnline();
   const draft = useDraftOf(drafts, orderId, () => BLANK);
-  const [reportId] = useState(() => uuid());
+  // A retry keeps its id. A reworded report can't, or it would pass for one already filed.
+  const [idOf] = useState(() =>
+    memoize<(content: string) => string>(() => uuid()),
+  );
   const report = useSchemaForm({
     schema: reportForm,
     draft: draft.store,
     async onSubmit(values) {
+      const reportId = idOf(JSON.stringify(values));
       await call('reportProblem', {orderId, reportId, ...values});
       draft.discard();
       toast('Your report is with Chowk support.');
