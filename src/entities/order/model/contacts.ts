@@ -29,3 +29,7 @@ export function useContacts(
 
   return data === undefined ? (kept ?? null) : data;
 }
+
+/** For what the two sides share only from assignment to the end. */
+export const useSharedContacts = (order: Order): OrderContacts | null =>
+  useContacts(isUnderWay(order) ? order : null);

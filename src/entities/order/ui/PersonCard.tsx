@@ -8,7 +8,7 @@ import {VehicleArt} from '@/shared/ui/art/VehicleArt';
 import {Avatar} from '@/shared/ui/Avatar';
 import {Score} from '@/shared/ui/Score';
 import {Text} from '@/shared/ui/Text';
-import {useContacts} from '../model/contacts';
+import {useSharedContacts} from '../model/contacts';
 import {partyName, sideName} from '../model/partyWords';
 import {isUnderWay} from '../model/stages';
 import {useSide} from '../model/useSide';
@@ -33,7 +33,7 @@ function VehicleLine({vehicle}: {vehicle: Vehicle}): ReactNode {
 export function PersonCard({order}: {order: Order}): ReactNode {
   const side = otherSide(useSide(order));
   const reachable = isUnderWay(order);
-  const phone = useContacts(reachable ? order : null)?.[`${side}Phone`];
+  const phone = useSharedContacts(order)?.[`${side}Phone`];
   const cramped = useCramped();
   const person = order[side];
   if (!person) {

@@ -2,9 +2,8 @@ import {useFocusEffect} from '@react-navigation/native';
 import {useCallback} from 'react';
 import {otherSide, type Order} from '@domain/orders/order';
 import {markChatRead} from '@/entities/order/model/chat';
-import {useContacts} from '@/entities/order/model/contacts';
+import {useSharedContacts} from '@/entities/order/model/contacts';
 import {partyName, PROVIDER_NOUNS} from '@/entities/order/model/partyWords';
-import {isUnderWay} from '@/entities/order/model/stages';
 import {useSide} from '@/entities/order/model/useSide';
 
 interface Chat {
@@ -25,7 +24,7 @@ function whyClosed({open, providerId, kind}: Order): string | null {
 
 export function useChat(order: Order): Chat {
   const other = otherSide(useSide(order));
-  const contacts = useContacts(isUnderWay(order) ? order : null);
+  const contacts = useSharedContacts(order);
   useFocusEffect(useCallback(() => markChatRead(order), [order]));
   return {
     name: partyName(order, other),

@@ -3,7 +3,7 @@ import {View} from 'react-native';
 import {ports} from '@/shared/ports/ports';
 import {useDark} from '@/shared/theme/appearance';
 import {IconButton} from '@/shared/ui/IconButton';
-import type {Pin} from '../model/usePin';
+import type {Pin} from '../model/useMapPin';
 
 /** The panel's rounded top lies over this much of the map. */
 const UNDER_PANEL = 28;

@@ -7,7 +7,7 @@ import {HomeBarSpace} from '@/shared/ui/HomeBarSpace';
 import {Loading} from '@/shared/ui/Loading';
 import {Notice} from '@/shared/ui/Notice';
 import {Text} from '@/shared/ui/Text';
-import {usePin} from '../model/usePin';
+import {useMapPin} from '../model/useMapPin';
 import {usePlaceDetails} from '../model/usePlaceDetails';
 import {LocationNotice} from './LocationNotice';
 import {PinMap} from './PinMap';
@@ -19,7 +19,7 @@ function PinAndDetails({
   list,
   ...screen
 }: Props & {list: PlaceList}): ReactNode {
-  const pin = usePin(screen.route.params.start);
+  const pin = useMapPin(screen.route.params.start);
   const details = usePlaceDetails(screen, list, pin.point);
   return (
     <View className="flex-1">

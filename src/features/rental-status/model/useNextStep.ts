@@ -2,10 +2,9 @@ import {useNavigation} from '@react-navigation/native';
 import type {ComponentProps} from 'react';
 import {otherSide} from '@domain/orders/order';
 import type {Rental} from '@domain/rentals/rental';
-import {useContacts} from '@/entities/order/model/contacts';
+import {useSharedContacts} from '@/entities/order/model/contacts';
 import {draftFromOrder} from '@/entities/order/model/draftFromOrder';
 import {sideName} from '@/entities/order/model/partyWords';
-import {isUnderWay} from '@/entities/order/model/stages';
 import {useSide} from '@/entities/order/model/useSide';
 import {ports} from '@/shared/ports/ports';
 import type {Button} from '@/shared/ui/Button';
@@ -16,7 +15,7 @@ export function useNextStep(
 ): ComponentProps<typeof Button> | null {
   const {navigate} = useNavigation();
   const side = useSide(rental);
-  const phone = useContacts(isUnderWay(rental) ? rental : null)?.providerPhone;
+  const phone = useSharedContacts(rental)?.providerPhone;
 
   if (rental.status === 'completed' && rental.stars[side] === null) {
     return {

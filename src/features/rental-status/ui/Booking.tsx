@@ -5,8 +5,7 @@ import type {Rental} from '@domain/rentals/rental';
 import {PeriodSummary} from '@/entities/car/ui/PeriodSummary';
 import {Plate} from '@/entities/car/ui/Plate';
 import {RentedCar} from '@/entities/car/ui/RentedCar';
-import {useContacts} from '@/entities/order/model/contacts';
-import {isUnderWay} from '@/entities/order/model/stages';
+import {useSharedContacts} from '@/entities/order/model/contacts';
 import {fullAddress} from '@/entities/place/model/words';
 import {ports} from '@/shared/ports/ports';
 import {Card} from '@/shared/ui/Card';
@@ -39,7 +38,7 @@ function MeetingPlace({place}: {place: AddressedPlace}): ReactNode {
 
 /** Which car, when and where. */
 export function Booking({rental}: {rental: Rental}): ReactNode {
-  const car = useContacts(isUnderWay(rental) ? rental : null)?.car;
+  const car = useSharedContacts(rental)?.car;
   return (
     <Card>
       <RentedCar rental={rental}>

@@ -15,7 +15,7 @@ export interface Pin {
 }
 
 /** A pin that stays in the middle while the map moves under it. */
-export function usePin({lat, lng, zoom}: PinStart): Pin {
+export function useMapPin({lat, lng, zoom}: PinStart): Pin {
   const [point, setPoint] = useState({lat, lng});
   const [view, setView] = useState<Pin['map']>({frame: [point], zoom});
   const [moving, setMoving] = useState(false);
