@@ -15,7 +15,7 @@ test('with location denied, a town, the pin and a typed address make a place', a
   await button(page, 'Courier').click();
   await placeField(page, 'Pick-up').click();
   await button(page, 'Use my location').click();
-  await expect(shown(page, 'Chowk may not use your location')).toBeVisible();
+  await expect(shown(page, 'Location isn’t allowed')).toBeVisible();
 
   await page.getByLabel('Search places').fill('112.9, 77.5');
   await expect(shown(page, 'Latitude must be')).toBeVisible();

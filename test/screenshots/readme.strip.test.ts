@@ -4,11 +4,12 @@ import {addDays, dayOf, instantOf, weekOf} from '@domain/time';
 import {BENGALURU} from '../../dev/city/bengaluru';
 import {LISTINGS} from '../../dev/city/cars';
 import {offset} from '../../dev/city/driving';
-import {replayJob} from '../../dev/city/history';
 import {shown} from '../acceptance/support/locators';
+import {ordersOf} from '../acceptance/support/orders';
 import {pickCity, pickPlace} from '../acceptance/support/places';
 import {expect, test} from '../acceptance/support/test';
 import {albumOf, pictureFile} from './support/album';
+import {pastJob} from './support/pastJob';
 import {saveStrip} from './support/strip';
 
 const pickup = BENGALURU['MG Road'];
@@ -34,26 +35,17 @@ async function picture(
   return page.screenshot();
 }
 
-test('the strip in the README', async ({people, orders, openPhone}) => {
+test('the strip in the README', async ({area, people, openPhone}) => {
+  const orders = ordersOf({...area, pickup, dropoff});
   const customer = await people.customer({name: 'Asha'});
   const owner = await people.owner();
   const provider = await people.driver('sedan');
   const lastMonday = addDays(weekOf(dayOf(Date.now())), -7);
   for (const [day, stop] of A_WEEK_OF_TRIPS.entries()) {
-    const booking = {
-      service: 'taxi',
-      vehicleClass: 'sedan',
+    await pastJob(orders, customer, provider, {
       pickup,
       dropoff: BENGALURU[stop],
-    } as const;
-    const at = instantOf(addDays(lastMonday, day), '09:00');
-    await replayJob({
-      customer,
-      provider,
-      booking,
-      at,
-      method: 'online',
-      stars: day ? 5 : 4,
+      at: instantOf(addDays(lastMonday, day), '09:00'),
     });
   }
 

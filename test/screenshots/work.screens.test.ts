@@ -1,9 +1,9 @@
 import {DAY, MINUTE} from '@domain/time';
-import {replayJob} from '../../dev/city/history';
 import {test} from '../acceptance/support/test';
 import {onlineSwitch} from '../acceptance/support/work';
 import {albumOf} from './support/album';
 import {LONG_CUSTOMER, longTrip} from './support/longNames';
+import {pastJob} from './support/pastJob';
 
 test('a delivery', async ({area, people, orders, openPhone}) => {
   const customer = await people.customer(LONG_CUSTOMER);
@@ -37,12 +37,12 @@ test('a delivery', async ({area, people, orders, openPhone}) => {
   await shoot('job-finished', 'Job finished');
 });
 
-test('earnings and hours', async ({area, people, openPhone}) => {
+test('earnings and hours', async ({area, people, orders, openPhone}) => {
   const [customer, provider] = [
     await people.customer(),
     await people.driver('sedan'),
   ];
-  const {page, tap, menu, shoot, shootWaits} = albumOf(
+  const {phone, page, tap, menu, shoot, shootWaits} = albumOf(
     await openPhone(provider),
   );
   await menu('Earnings');
@@ -54,25 +54,20 @@ test('earnings and hours', async ({area, people, openPhone}) => {
     () => menu('Profile'),
   );
 
+  // With a network, the phone would open each of these jobs.
+  await phone.setNetwork('off');
   for (const [daysAgo, method] of [
     [2, 'online'],
-    [1, 'cash'],
-    [0, 'online'],
+    [1, 'online'],
+    [0, 'cash'],
   ] as const) {
-    const booking = {
+    await pastJob(orders, customer, provider, {
       ...longTrip(area),
-      service: 'taxi',
-      vehicleClass: 'sedan',
-    } as const;
-    await replayJob({
-      customer,
-      provider,
-      booking,
       method,
-      stars: 5,
-      at: Date.now() - daysAgo * DAY - MINUTE,
+      at: Date.now() + MINUTE - daysAgo * DAY,
     });
   }
+  await phone.setNetwork('on');
   await shoot('earnings', 'Cash you owe');
   await tap(/Paid in cash/);
   await shoot('receipt-provider', 'Your payout');

@@ -18,7 +18,7 @@ const INKS = {
 type ButtonVariant = keyof typeof INKS;
 
 const button = tva({
-  base: 'min-h-12 flex-row items-center justify-center gap-2 rounded-xl px-4 py-2 active:opacity-75',
+  base: 'min-h-12 min-w-12 flex-row items-center justify-center gap-2 rounded-xl px-4 py-2 active:opacity-75',
   variants: {
     variant: {
       main: 'min-h-[52px] bg-action',

@@ -5,7 +5,7 @@ import {HomeBarSpace} from './HomeBarSpace';
 import {useKeyboardUp} from './useKeyboardUp';
 
 const panel = tva({
-  base: 'max-h-[76%] rounded-t-[28px] border border-b-0 border-line bg-card pt-4 shadow-lg',
+  base: 'max-h-[76%] shrink rounded-t-[28px] border border-b-0 border-line bg-card pt-4 shadow-lg',
   // Above a keyboard there is room for the fields or the map, not both.
   variants: {typing: {true: 'max-h-[94%]'}},
 });

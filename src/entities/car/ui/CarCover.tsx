@@ -1,6 +1,7 @@
 import {cn} from '@gluestack-ui/utils/nativewind-utils';
 import type {ReactNode} from 'react';
 import {Image, View} from 'react-native';
+import {useCramped} from '@/shared/theme/appearance';
 import type {RentalCar} from '@domain/rentals/car';
 import {VehicleArt} from '@/shared/ui/art/VehicleArt';
 
@@ -10,16 +11,16 @@ interface Props {
 }
 
 /** The thumbnail that comes with the listing, so it costs no read. */
-export function CarCover({
-  car,
-  className = 'h-16 w-24 rounded-xl',
-}: Props): ReactNode {
+export function CarCover({car, className}: Props): ReactNode {
+  const thumbnail = useCramped()
+    ? 'h-12 w-16 rounded-xl'
+    : 'h-16 w-24 rounded-xl';
   return (
     <View
       aria-hidden
       className={cn(
         'items-center justify-center overflow-hidden bg-inset',
-        className,
+        className ?? thumbnail,
       )}>
       {car.cover ? (
         <Image

@@ -8,19 +8,11 @@ import {IconButton} from '@/shared/ui/IconButton';
 import {Text} from '@/shared/ui/Text';
 import {usePlacePicker} from '../model/placePicker';
 import {fullAddress} from '../model/words';
+import {END_MARKS, END_NAMES, type End} from './ends';
 
-type End = 'pickup' | 'dropoff';
 type Ends = Record<End, AddressedPlace | null>;
 
-const LABELS = {pickup: 'Pick-up', dropoff: 'Drop-off'};
-const LOOKS = {
-  pickup: {
-    placeholder: 'Where from?',
-    icon: 'record-circle-outline',
-    tone: 'success',
-  },
-  dropoff: {placeholder: 'Where to?', icon: 'map-marker', tone: 'brand'},
-} as const;
+const PLACEHOLDERS = {pickup: 'Where from?', dropoff: 'Where to?'};
 
 interface EndProps {
   end: End;
@@ -31,7 +23,7 @@ interface EndProps {
 }
 
 function RouteEnd({end, label, place, error, onPress}: EndProps): ReactNode {
-  const {placeholder, icon, tone} = LOOKS[end];
+  const placeholder = PLACEHOLDERS[end];
   return (
     <Field hideLabel label={label} error={error} className="py-2">
       <Pressable
@@ -39,7 +31,7 @@ function RouteEnd({end, label, place, error, onPress}: EndProps): ReactNode {
         aria-label={`${label}: ${place ? fullAddress(place) : placeholder}`}
         onPress={onPress}
         className="min-h-12 flex-row items-center gap-3 active:opacity-60">
-        <Icon name={icon} tone={tone} />
+        <Icon {...END_MARKS[end]} />
         <View className="flex-1">
           <Text variant="small" tone="muted">
             {label}
@@ -73,7 +65,7 @@ export function RouteFields({
   dropoff = null,
   onChange,
   errors,
-  labels = LABELS,
+  labels = END_NAMES,
 }: Props): ReactNode {
   const pick = usePlacePicker();
   const ends = {pickup, dropoff};

@@ -28,7 +28,7 @@ export function VehicleCard({car}: {car: RentalCar}): ReactNode {
   return (
     <Card role="group" aria-label={carName(car)} className="gap-2">
       <View className="flex-row items-center gap-3">
-        <CarCover car={car} className="h-20 w-28 rounded-xl" />
+        <CarCover car={car} />
         <View className="flex-1 gap-0.5">
           <Text variant="strong" numberOfLines={2}>
             {carName(car)} <Text tone="muted">{car.year}</Text>

@@ -4,7 +4,7 @@ import {ports} from '@/shared/ports/ports';
 import {Notice} from '@/shared/ui/Notice';
 
 const TITLES: Record<LocationFault, string> = {
-  denied: 'Chowk may not use your location',
+  denied: 'Location isn’t allowed',
   off: 'Location is switched off',
   unavailable: 'Your phone can’t tell where you are',
 };

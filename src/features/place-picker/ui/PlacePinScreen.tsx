@@ -1,10 +1,10 @@
 import type {ReactNode} from 'react';
-import {View, ScrollView} from 'react-native';
+import {View} from 'react-native';
 import {usePlaceList, type PlaceList} from '@/entities/place/model/placeList';
 import type {ScreenProps} from '@/shared/navigation/routes';
 import {Button} from '@/shared/ui/Button';
-import {HomeBarSpace} from '@/shared/ui/HomeBarSpace';
 import {Loading} from '@/shared/ui/Loading';
+import {MapPanel} from '@/shared/ui/MapPanel';
 import {Notice} from '@/shared/ui/Notice';
 import {Text} from '@/shared/ui/Text';
 import {useMapPin} from '../model/useMapPin';
@@ -24,35 +24,34 @@ function PinAndDetails({
   return (
     <View className="flex-1">
       <PinMap {...pin} />
-      <View className="max-h-[62%] rounded-t-[28px] border border-b-0 border-line bg-card pt-4 shadow-lg">
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          contentContainerClassName="gap-3 px-4 pb-2">
-          <View>
-            <Text role="heading" variant="heading">
-              {details.whereabouts}
-            </Text>
-            <Text variant="caption">
-              Move the map to put the pin on the spot.
-            </Text>
-          </View>
-          <LocationNotice
-            fault={pin.fault}
-            instead="Move the map by hand instead."
-          />
-          <PlaceDetailsFields {...details} />
-        </ScrollView>
-        <View className="gap-2 border-t border-line px-4 py-3">
-          {!!details.error && <Notice tone="danger" message={details.error} />}
-          <Button
-            label={details.mustSave ? 'Save place' : 'Use this place'}
-            disabled={pin.moving || (!!details.saveAs && !details.canSave)}
-            busy={details.busy}
-            onPress={details.submit}
-          />
+      <MapPanel
+        footer={
+          <>
+            {!!details.error && (
+              <Notice tone="danger" message={details.error} />
+            )}
+            <Button
+              label={details.mustSave ? 'Save place' : 'Use this place'}
+              disabled={pin.moving || (!!details.saveAs && !details.canSave)}
+              busy={details.busy}
+              onPress={details.submit}
+            />
+          </>
+        }>
+        <View>
+          <Text role="heading" variant="heading">
+            {details.whereabouts}
+          </Text>
+          <Text variant="caption">
+            Move the map to put the pin on the spot.
+          </Text>
         </View>
-        <HomeBarSpace />
-      </View>
+        <LocationNotice
+          fault={pin.fault}
+          instead="Move the map by hand instead."
+        />
+        <PlaceDetailsFields {...details} />
+      </MapPanel>
     </View>
   );
 }

@@ -46,7 +46,7 @@ export function ProfileSetupScreen(): ReactNode {
         control={form.control}
         name="name"
         label="Your name"
-        hint="The other person on each order sees it."
+        hint="Shown to the people on your orders."
         autoComplete="name"
         autoCapitalize="words"
       />

@@ -47,7 +47,7 @@ export function BookingPreferences({user}: {user: User}): ReactNode {
               label: CLASS_NAMES[value],
               disabled,
             })),
-            {value: null, label: 'No preference', disabled},
+            {value: null, label: 'Any', disabled},
           ]}
         />
         <Divider />

@@ -8,7 +8,7 @@ export function Services(): ReactNode {
   return (
     <>
       <Text variant="figure" tone="inverse">
-        Send it, ride it, rent it, or get out of town.
+        Send it, ride it, rent it,{'\n'}or get out of town.
       </Text>
       <View className="flex-row flex-wrap gap-2">
         {SERVICES.map(service => (
