@@ -2,7 +2,7 @@ import {
   MaterialDesignIcons,
   type MaterialDesignIconsIconName,
 } from '@react-native-vector-icons/material-design-icons/static';
-import type {ReactNode} from 'react';
+import {memo, type ReactNode} from 'react';
 import {usePalette} from '../theme/appearance';
 import type {Palette} from '../theme/palette';
 
@@ -15,7 +15,11 @@ interface Props {
 }
 
 /** Decoration only: the control or text beside it carries the meaning. */
-export function Icon({name, size = 24, tone = 'info'}: Props): ReactNode {
+export const Icon = memo(function Icon({
+  name,
+  size = 24,
+  tone = 'info',
+}: Props): ReactNode {
   const palette = usePalette();
   return (
     <MaterialDesignIcons
@@ -25,4 +29,4 @@ export function Icon({name, size = 24, tone = 'info'}: Props): ReactNode {
       color={palette[tone]}
     />
   );
-}
+});

@@ -1,5 +1,5 @@
 import {tva} from '@gluestack-ui/utils/nativewind-utils';
-import type {ReactNode} from 'react';
+import {memo, type ReactNode} from 'react';
 import {View} from 'react-native';
 import {pastels, type Tone} from '../theme/tones';
 import {Icon, type IconName} from './Icon';
@@ -15,10 +15,14 @@ interface Props {
   large?: boolean;
 }
 
-export function IconTile({icon, tone = 'info', large}: Props): ReactNode {
+export const IconTile = memo(function IconTile({
+  icon,
+  tone = 'info',
+  large,
+}: Props): ReactNode {
   return (
     <View className={tile({tone, large})}>
       <Icon name={icon} tone={tone} size={large ? 40 : 24} />
     </View>
   );
-}
+});

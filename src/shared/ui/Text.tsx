@@ -1,4 +1,5 @@
 import {tva} from '@gluestack-ui/utils/nativewind-utils';
+import {memoize} from 'es-toolkit';
 import type {ReactNode} from 'react';
 import {Text as NativeText, type TextProps} from 'react-native';
 import {inks, type Ink} from '../theme/tones';
@@ -16,7 +17,11 @@ const variants = {
   section: 'font-bold text-xs uppercase tracking-widest',
 };
 
-const text = tva({base: '', variants: {variant: variants, tone: inks}});
+// Merging classes is most of what a text costs to draw, and the app has few combinations.
+const text = memoize(
+  tva({base: '', variants: {variant: variants, tone: inks}}),
+  {getCacheKey: look => JSON.stringify(look)},
+);
 
 interface Props extends TextProps {
   variant?: keyof typeof variants;

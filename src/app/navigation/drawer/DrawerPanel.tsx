@@ -3,7 +3,7 @@ import {
   useDrawerStatus,
   type DrawerContentComponentProps,
 } from '@react-navigation/drawer';
-import type {ReactNode} from 'react';
+import {useDeferredValue, type ReactNode} from 'react';
 import {Pressable, ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {ROLE_NAMES} from '@domain/accounts/user';
@@ -64,6 +64,10 @@ export function DrawerPanel({
 }: DrawerContentComponentProps): ReactNode {
   const role = useRole();
   const closed = useDrawerStatus() === 'closed';
+  // The app opens with the menu out of sight, so Home is drawn first.
+  if (!useDeferredValue(true, false)) {
+    return null;
+  }
   return (
     <View aria-hidden={closed} className="flex-1 bg-page">
       <Brand />
