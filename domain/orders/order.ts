@@ -123,6 +123,7 @@ export interface Order {
   itemType: ItemType | null;
   size: Size | null;
   deliveryPref: DeliveryPref | null;
+  /** It may hold a gate code or a number, so once the order ends only its contacts keep it. */
   notes: string;
   passengers: number | null;
   roundTrip: boolean | null;
@@ -186,6 +187,7 @@ export interface OrderContacts {
   customerPhone: string;
   pickupAddress: string;
   dropoffAddress: string;
+  notes: string;
   recipient: {name: string; phone: string} | null;
   providerId: string | null;
   providerPhone: string | null;

@@ -1,4 +1,10 @@
-import {CachesDirectoryPath, writeFile} from '@dr.pogodin/react-native-fs';
+import {
+  CachesDirectoryPath,
+  exists,
+  mkdir,
+  unlink,
+  writeFile,
+} from '@dr.pogodin/react-native-fs';
 import {Linking, Platform, Share, Vibration} from 'react-native';
 import FileShare from 'react-native-share';
 import type {Point} from '@domain/places/geo';
@@ -6,6 +12,8 @@ import type {HandsetPort} from '@/shared/ports/ports';
 
 /** Android alternates waiting and vibrating; iOS reads each figure as a wait. */
 const BUZZ_PATTERN_MS = [0, 600, 600];
+
+const SHARED = `${CachesDirectoryPath}/shared`;
 
 /** Google Maps where it is installed, and otherwise what every phone can open. */
 async function directionsTo({lat, lng}: Point): Promise<string> {
@@ -30,13 +38,19 @@ export const handset: HandsetPort = {
     await Share.share({title, message}, {subject: title});
   },
   async shareFile(name, type, text) {
-    const path = `${CachesDirectoryPath}/${name}`;
+    const path = `${SHARED}/${name}`;
+    await mkdir(SHARED);
     await writeFile(path, text, 'utf8');
     await FileShare.open({
       url: encodeURI(`file://${path}`),
       type,
       failOnCancel: false,
     });
+  },
+  async forgetSharedFiles() {
+    if (await exists(SHARED)) {
+      await unlink(SHARED);
+    }
   },
   buzz() {
     Vibration.vibrate(BUZZ_PATTERN_MS, true);

@@ -49,7 +49,10 @@ test(
 test(
   'each side has the other’s number from assignment to the end, and not after',
   inWorld(async world => {
-    const {driver, orderId, order} = await assignedTrip(world);
+    const {driver, orderId, order} = await assignedTrip(
+      world,
+      taxi({notes: 'Gate code 4821'}),
+    );
     const contacts = () => world.read(`orderContacts/${orderId}`);
     expect(await contacts()).toMatchObject({
       providerId: driver.uid,
@@ -60,7 +63,10 @@ test(
       providerId: null,
       providerPhone: null,
     });
-    expect(JSON.stringify(await order())).not.toMatch(/\+91|Palm Court/);
+    expect(JSON.stringify(await order())).not.toMatch(
+      /\+91|Palm Court|Gate code/,
+    );
+    expect((await contacts()).notes).toBe('Gate code 4821');
   }),
 );
 

@@ -59,6 +59,7 @@ export function renderApp(given: Partial<Ports> = {}) {
       navigateTo: jest.fn(async () => {}),
       shareText: jest.fn(async () => {}),
       shareFile: jest.fn(async () => {}),
+      forgetSharedFiles: async () => {},
       buzz: () => noop,
     },
     Map: () => <View testID="map" />,

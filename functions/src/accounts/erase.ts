@@ -51,7 +51,6 @@ const SHARED: [Link, ((doc: QueryDocumentSnapshot) => object)?][] = [
       customer: NOBODY,
       pickup: cityOf(doc.get('pickup')),
       dropoff: cityOf(doc.get('dropoff')),
-      notes: '',
       fingerprint: '',
     }),
   ],

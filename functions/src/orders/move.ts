@@ -58,6 +58,7 @@ async function closeBooks(work: Work, order: Order): Promise<void> {
   work.change('orders', order, {
     endedAt: order.endedAt ?? work.now,
     dueAt: null,
+    notes: '',
   });
   if (order.status === 'completed' && order.providerId) {
     payOut(work, order, order.providerId);

@@ -176,6 +176,7 @@ export function newContacts(
     customerPhone: customer.phone,
     pickupAddress: trip?.pickup.address ?? '',
     dropoffAddress: trip?.dropoff.address ?? '',
+    notes: trip?.notes ?? '',
     recipient: booking.service === 'courier' ? booking.recipient : null,
     providerId: null,
     providerPhone: null,

@@ -40,6 +40,8 @@ export interface HandsetPort {
   navigateTo(point: Point): Promise<void>;
   shareText(title: string, text: string): Promise<void>;
   shareFile(name: string, mimeType: string, text: string): Promise<void>;
+  /** Deletes the copies that sharing left on the phone. */
+  forgetSharedFiles(): Promise<void>;
   /** Vibrates again and again until the returned function is called. */
   buzz(): () => void;
 }

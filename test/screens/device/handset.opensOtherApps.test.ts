@@ -1,4 +1,4 @@
-import {writeFile} from '@dr.pogodin/react-native-fs';
+import {unlink, writeFile} from '@dr.pogodin/react-native-fs';
 import {Linking, Platform} from 'react-native';
 import FileShare from 'react-native-share';
 import {handset} from '@/device/handset';
@@ -6,6 +6,9 @@ import {handset} from '@/device/handset';
 jest.mock('react-native-share', () => ({open: jest.fn()}));
 jest.mock('@dr.pogodin/react-native-fs', () => ({
   CachesDirectoryPath: '/cache',
+  exists: async () => true,
+  mkdir: jest.fn(),
+  unlink: jest.fn(),
   writeFile: jest.fn(),
 }));
 
@@ -26,17 +29,20 @@ test.each([
   expect(Linking.openURL).toHaveBeenLastCalledWith(row[Platform.OS]);
 });
 
-test('a statement is shared as a named file, and backing out is no error', async () => {
+test('a statement is shared as a named file, which signing out deletes', async () => {
   await handset.shareFile('June earnings.csv', 'text/csv', 'Total,₹120');
 
   expect(writeFile).toHaveBeenCalledWith(
-    '/cache/June earnings.csv',
+    '/cache/shared/June earnings.csv',
     'Total,₹120',
     'utf8',
   );
   expect(FileShare.open).toHaveBeenCalledWith({
-    url: 'file:///cache/June%20earnings.csv',
+    url: 'file:///cache/shared/June%20earnings.csv',
     type: 'text/csv',
     failOnCancel: false,
   });
+
+  await handset.forgetSharedFiles();
+  expect(unlink).toHaveBeenCalledWith('/cache/shared');
 });

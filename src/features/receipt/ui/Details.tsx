@@ -33,10 +33,7 @@ export function Details({order, contacts}: Props): ReactNode {
         {contacts?.recipient && (
           <FactRow label="Recipient" value={contacts.recipient.name} />
         )}
-        {/* A note often holds a number or a gate code, so it goes when the contacts go. */}
-        {contacts && !!order.notes && (
-          <FactRow label="Note" value={order.notes} />
-        )}
+        {!!contacts?.notes && <FactRow label="Note" value={contacts.notes} />}
       </Card>
     </Section>
   );
