@@ -79,6 +79,10 @@ export class SimulatedProvider {
     await delay(PAUSE);
     await takeStep(this.phone, orderId, 'start');
     await this.drive(order, order.dropoff ?? order.pickup, PINGS_TO_DROPOFF);
+    if (order.roundTrip) {
+      await takeStep(this.phone, orderId, 'turn');
+      await this.drive(order, order.pickup, PINGS_TO_DROPOFF);
+    }
     await takeStep(this.phone, orderId, 'complete');
     await this.phone.call('rateOrder', {orderId, stars: 5});
   }

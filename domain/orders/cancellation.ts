@@ -14,7 +14,11 @@ export const lastHeardAt = (
 ): Instant =>
   Math.max(
     lastPingAt ?? 0,
-    order.startedAt ?? order.arrivedAt ?? order.assignedAt ?? 0,
+    order.turnedAt ??
+      order.startedAt ??
+      order.arrivedAt ??
+      order.assignedAt ??
+      0,
   );
 
 /** The provider has gone silent before pick-up, or the owner is an hour late. */

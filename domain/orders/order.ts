@@ -173,6 +173,8 @@ export interface Order {
   /** From when the provider may report a no-show. */
   noShowAt: Instant | null;
   startedAt: Instant | null;
+  /** Only a round trip that has started back has it. */
+  turnedAt?: Instant;
   endedAt: Instant | null;
   dueAt: Instant | null;
 }

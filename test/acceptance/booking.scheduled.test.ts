@@ -77,6 +77,11 @@ test('a round trip runs from booking to payout, through a restart of both phones
 
   await Promise.all([rider.restart(), driver.restart()]);
   await expect(shown(page, 'You are on your way')).toBeVisible();
+  await expect(button(driver.page, 'Completed')).toBeHidden();
+  await tap(driver.page, 'Heading back', 'Start back');
+  await expect(shown(page, 'You are on your way back')).toBeVisible();
+  await expect(shown(page, `To ${area.pickup.label}`)).toBeVisible();
+  await expect(shown(driver.page, 'Drive your rider back')).toBeVisible();
   await finish(driver.page);
   await expect
     .poll(() => payoutsOf(ravi))

@@ -34,9 +34,16 @@ test('a driver who has arrived has no ETA', () => {
   expect(wayLeft(trip({status: 'arrived'}), {...bengaluru, at: 0})).toBeNull();
 });
 
-test('a round trip has an ETA only while it must still be on its way out', () => {
-  const roundTrip = trip({returnAt: 30 * HOUR});
+test('a round trip has no ETA while it may be staying at its destination', () => {
+  const roundTrip = trip({roundTrip: true});
   const midway = {lat: 12.6, lng: 77.1};
   expect(wayLeft(roundTrip, {...midway, at: HOUR})).not.toBeNull();
   expect(wayLeft(roundTrip, {...midway, at: 28 * HOUR})).toBeNull();
+});
+
+test('a round trip that has turned counts down to where it began', () => {
+  const turned = trip({roundTrip: true, turnedAt: 30 * HOUR});
+  const at = 31 * HOUR;
+  expect(wayLeft(turned, {...turned.dropoff!, at})?.km).toBe(156.2);
+  expect(wayLeft(turned, {...bengaluru, at})?.km).toBe(0);
 });

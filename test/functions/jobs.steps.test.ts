@@ -47,6 +47,28 @@ test(
 );
 
 test(
+  'a round trip starts back once, after its pick-up, and keeps the real time',
+  inWorld(async world => {
+    const start = world.now + 30 * MINUTE;
+    const {driver, orderId, order} = await assignedTrip(
+      world,
+      outstation(start, {roundTrip: true, returnAt: start + 6 * HOUR}),
+    );
+    await driver.step(orderId, 'arrive');
+    await expect(driver.step(orderId, 'turn')).rejects.toThrow(
+      'Only a round trip under way can start back.',
+    );
+    await driver.step(orderId, 'start');
+    await world.pass(7 * HOUR);
+    const turnedAt = world.now - 10 * MINUTE;
+    await driver.step(orderId, 'turn', {at: turnedAt});
+    await driver.step(orderId, 'turn');
+    expect(await order()).toMatchObject({status: 'in_progress', turnedAt});
+    expect(await world.list('payouts')).toEqual([]);
+  }),
+);
+
+test(
   'each side has the other’s number from assignment to the end, and not after',
   inWorld(async world => {
     const {driver, orderId, order} = await assignedTrip(

@@ -3,7 +3,12 @@ import type {Input} from '@domain/contract/callables';
 import {Refusal} from '@domain/contract/refusal';
 import {TIMES} from '@domain/limits';
 import {lastHeardAt} from '@domain/orders/cancellation';
-import {needsPhoto, needsPin, STEP_RESULTS} from '@domain/orders/jobSteps';
+import {
+  awaitsTurn,
+  needsPhoto,
+  needsPin,
+  STEP_RESULTS,
+} from '@domain/orders/jobSteps';
 import type {Order} from '@domain/orders/order';
 import {atomically} from '../core/atomically';
 import type {Handler} from '../core/server';
@@ -17,6 +22,9 @@ type Step = Input<'advanceJob'>;
 function checkStep(order: Order, {step, photoKey, pinSkipped}: Step): void {
   if (step === 'return' && order.service !== 'courier') {
     throw new Refusal('invalid', 'Only a parcel can go back to its sender.');
+  }
+  if (step === 'turn' && !awaitsTurn(order)) {
+    throw new Refusal('invalid', 'Only a round trip under way can start back.');
   }
   if (needsPhoto(order, step) && !photoKey) {
     throw new Refusal(
@@ -70,14 +78,12 @@ async function takeStep(
 
   const {status, time} = STEP_RESULTS[step];
   const done =
-    status === 'completed'
-      ? order.status === 'completed'
-      : order[time] !== null;
+    status === 'completed' ? order.status === 'completed' : !!order[time];
   if (done && !takenAway) {
     return null;
   }
   if (takenAway || !order.open) {
-    if (step !== 'arrive') {
+    if (step !== 'arrive' && step !== 'turn') {
       const what = step === 'start' ? 'a pick-up' : 'finishing';
       const todo = `The provider ${uid} reported ${what} after losing this job. Find out what happened, and compensate them if that is fair.`;
       await raiseTask(
@@ -94,11 +100,16 @@ async function takeStep(
   }
 
   checkStep(order, input);
-  await move(work, order, status, 'provider', {
-    ...fieldsOf(work, order, input),
-    ...(needsPin(order, step) && {pin: 'unchecked'}),
-    [time]: clamp(at, lastHeardAt(order, null), work.now),
-  });
+  const when = {[time]: clamp(at, lastHeardAt(order, null), work.now)};
+  if (step === 'turn') {
+    work.change('orders', order, when);
+  } else {
+    await move(work, order, status, 'provider', {
+      ...fieldsOf(work, order, input),
+      ...(needsPin(order, step) && {pin: 'unchecked'}),
+      ...when,
+    });
+  }
   return null;
 }
 

@@ -3,7 +3,7 @@ import {useMemo} from 'react';
 import {v4 as uuid} from 'uuid';
 import {STEP_RESULTS, type JobStep} from '@domain/orders/jobSteps';
 import {isOpen} from '@domain/orders/lifecycle';
-import {OPEN_STATUSES, type Order} from '@domain/orders/order';
+import type {Order} from '@domain/orders/order';
 import type {Instant} from '@domain/time';
 import {useUid} from '@/entities/account/model/account';
 import {serverNow} from '@/shared/clock/serverClock';
@@ -29,17 +29,17 @@ export const useTakenSteps = keptStore<Partial<Record<string, Taken[]>>>(
   {},
 );
 
-const STATUSES: readonly string[] = [...OPEN_STATUSES, 'completed'];
 const ENDINGS = {
   arrive: null,
   start: null,
+  turn: null,
   complete: 'done',
   return: 'returned',
 } as const;
 
 function withStep(order: Order, {step, at, pinSkipped}: Taken): Order {
   const {status, time} = STEP_RESULTS[step];
-  return order.open && STATUSES.indexOf(status) > STATUSES.indexOf(order.status)
+  return order.open && !order[time]
     ? {
         ...order,
         status,

@@ -21,7 +21,7 @@ export function JobFacts({job}: {job: Offer | Order}): ReactNode {
     <View className="flex-row flex-wrap gap-2">
       <Badge
         icon="map-marker-distance"
-        label={routeWords(job)}
+        label={`${routeWords(job)}${returnAt ? ' each way' : ''}`}
       />
       {job.payMethod === 'cash' ? (
         <Badge icon="cash" tone="warning" label="Cash" />

@@ -1,4 +1,5 @@
-import type {JobStep} from '@domain/orders/jobSteps';
+import {compact} from 'es-toolkit';
+import {awaitsTurn, type JobStep} from '@domain/orders/jobSteps';
 import type {Order, OrderContacts} from '@domain/orders/order';
 import type {AddressedPlace} from '@domain/places/place';
 
@@ -12,9 +13,19 @@ export interface Plan {
 export const STEP_NAMES: Record<JobStep, string> = {
   arrive: 'Arrived',
   start: 'Picked up',
+  turn: 'Heading back',
   complete: 'Completed',
   return: 'Returned',
 };
+
+/** Every step of a job, in order. */
+export const stepsOf = (job: Order, returning: boolean): JobStep[] =>
+  compact([
+    'arrive',
+    'start',
+    job.roundTrip && 'turn',
+    returning ? 'return' : 'complete',
+  ] as const);
 
 /** The next step of a job, and where it is taken. */
 export function planOf(
@@ -37,12 +48,19 @@ export function planOf(
   if (returning) {
     return {step: 'return', task: 'Take it back to the sender', stop: pickup};
   }
+  if (job.turnedAt) {
+    return {step: 'complete', task: 'Drive your rider back', stop: pickup};
+  }
+  const stop = {
+    ...(job.dropoff ?? job.pickup),
+    address: contacts?.dropoffAddress ?? '',
+  };
+  if (awaitsTurn(job)) {
+    return {step: 'turn', task: 'Drive to the destination', stop};
+  }
   return {
     step: 'complete',
     task: parcel ? 'Deliver the parcel' : 'Drive to the drop-off',
-    stop: {
-      ...(job.dropoff ?? job.pickup),
-      address: contacts?.dropoffAddress ?? '',
-    },
+    stop,
   };
 }

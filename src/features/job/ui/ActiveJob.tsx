@@ -4,7 +4,7 @@ import {UnsentNotice} from '@/entities/order/ui/UnsentNotice';
 import {LocationNotice} from '@/entities/provider/ui/LocationNotice';
 import {Button} from '@/shared/ui/Button';
 import {Steps} from '@/shared/ui/Steps';
-import {STEP_NAMES} from '../model/jobPlan';
+import {STEP_NAMES, stepsOf} from '../model/jobPlan';
 import {useActiveJob} from '../model/useActiveJob';
 import {JobDetails} from './JobDetails';
 import {JobHelp} from './JobHelp';
@@ -16,7 +16,7 @@ export function ActiveJob({job}: {job: Order}): ReactNode {
   const {plan, contacts, advance, confirmation, setReturning} =
     useActiveJob(job);
   const returning = plan.step === 'return';
-  const steps = ['arrive', 'start', returning ? 'return' : 'complete'] as const;
+  const steps = stepsOf(job, returning);
 
   return (
     <>

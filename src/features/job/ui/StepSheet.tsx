@@ -21,6 +21,11 @@ const WORDS: Record<
     title: 'Picked up?',
     confirm: 'Confirm pick-up',
   },
+  turn: {
+    icon: 'swap-horizontal',
+    title: 'Heading back?',
+    confirm: 'Start back',
+  },
   complete: {
     icon: 'flag-checkered',
     title: 'Finish this job?',
@@ -39,6 +44,9 @@ function checkOf(
 ): string {
   if (step === 'return') {
     return 'Finish once the sender has the parcel back. You are paid in full.';
+  }
+  if (step === 'turn') {
+    return 'Confirm as you set off on the return with your rider.';
   }
   if (service !== 'courier') {
     return step === 'start'

@@ -94,6 +94,7 @@ export const timelineOf = (order: Order): Fact[] =>
     moment(order.kind === 'owner' ? 'Approved' : 'Accepted', order.assignedAt),
     moment('Arrived at the pick-up', order.arrivedAt),
     moment(START_NAMES[order.kind], order.startedAt),
+    moment('Started back', order.turnedAt ?? null),
     order.endedAt !== null &&
       moment(
         statusWords(order, 'customer', order.endedAt).label,

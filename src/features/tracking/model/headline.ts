@@ -1,7 +1,10 @@
 import type {Order, OrderStatus} from '@domain/orders/order';
 import type {Step} from '@/shared/ui/Steps';
 
-export function headlineOf({status, service}: Order): string {
+export function headlineOf({status, service, turnedAt}: Order): string {
+  if (turnedAt) {
+    return 'You are on your way back';
+  }
   if (status === 'in_progress') {
     return service === 'courier'
       ? 'Your parcel is on its way'
@@ -12,16 +15,21 @@ export function headlineOf({status, service}: Order): string {
 
 const STAGES: readonly OrderStatus[] = ['assigned', 'arrived', 'in_progress'];
 
-export function progressOf({service, status}: Order): {
+function laterStages({service, roundTrip}: Order): string[] {
+  if (service === 'courier') {
+    return ['Picked up', 'Delivered'];
+  }
+  return roundTrip ? ['Way out', 'Way back'] : ['On the trip', 'Drop-off'];
+}
+
+export function progressOf(order: Order): {
   steps: Step[];
   current: number;
 } {
-  const last =
-    service === 'courier'
-      ? ['Picked up', 'Delivered']
-      : ['On the trip', 'Drop-off'];
   return {
-    steps: ['Assigned', 'Arrived', ...last].map(label => ({label})),
-    current: STAGES.indexOf(status),
+    steps: ['Assigned', 'Arrived', ...laterStages(order)].map(label => ({
+      label,
+    })),
+    current: order.turnedAt ? STAGES.length : STAGES.indexOf(order.status),
   };
 }

@@ -1,3 +1,4 @@
+import {compact} from 'es-toolkit';
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
 import {TIMES} from '@domain/limits';
@@ -37,7 +38,9 @@ function SearchStatus({order, art}: {order: Order; art: ReactNode}): ReactNode {
     <>
       <Headline
         title={label}
-        detail={formatMoment(order.scheduledAt ?? now, now)}>
+        detail={compact([order.scheduledAt, order.returnAt])
+          .map(at => formatMoment(at, now))
+          .join(' to ')}>
         {art}
       </Headline>
       <Notice icon="calendar-clock" message={detail} />
