@@ -7,7 +7,9 @@ export const handset: HandsetPort = {
   navigateTo: async ({lat, lng}) => record('navigated', {lat, lng}),
   shareText: async (title, text) => record('shared', {title, text}),
   shareFile: async (title, _mimeType, text) => record('shared', {title, text}),
-  forgetSharedFiles: async () => device.setState({shared: []}),
+  async forgetSharedFiles() {
+    device.setState({shared: []});
+  },
   buzz() {
     device.setState({buzzing: true});
     return () => device.setState({buzzing: false});
