@@ -1,5 +1,5 @@
 import {create} from 'zustand';
-import {probeStream, restartStreams} from '../firebase/streams';
+import {probeStream, reachServer, restartStreams} from '../firebase/streams';
 import {ports} from '../ports/ports';
 import {createRecovery} from './recovery';
 
@@ -30,6 +30,7 @@ export const whenBackOnline = (listener: () => void): (() => void) =>
 
 export const connection = createRecovery({
   probe: probeStream,
+  reach: reachServer,
   restart: restartStreams,
   report: answering => useConnectivity.setState({answering}),
 });

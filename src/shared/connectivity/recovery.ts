@@ -1,9 +1,11 @@
-import {clamp, delay, noop, withTimeout} from 'es-toolkit';
+import {clamp, delay, noop} from 'es-toolkit';
 import {SECOND} from '@domain/time';
 
 interface Link {
-  /** Whether the server answers. On a dead connection it may never settle. */
+  /** Whether the stream answers. On a dead connection it may never settle. */
   probe(): Promise<boolean>;
+  /** Whether a request of its own gets through. This too may never settle. */
+  reach(): Promise<boolean>;
   restart(): Promise<void>;
   report(answering: boolean): void;
 }
@@ -20,17 +22,25 @@ interface Recovery {
   stop(): void;
 }
 
-const PATIENCE = {usual: 4 * SECOND, brief: SECOND, restart: 3 * SECOND};
+const PATIENCE = {
+  usual: 4 * SECOND,
+  brief: SECOND,
+  restart: 5 * SECOND,
+  most: 40 * SECOND,
+};
+const BEFORE_BANNER = 3 * SECOND;
 
 /** Each try waits a quarter of the outage so far, so a short cut is mended fast. */
 const backoff = (outage: number): number =>
   clamp(outage / 4, SECOND, 20 * SECOND);
 
-export function createRecovery({probe, restart, report}: Link): Recovery {
+export function createRecovery({
+  probe,
+  reach,
+  restart,
+  report,
+}: Link): Recovery {
   let current: AbortController | null = null;
-
-  const answers = (patience: number): Promise<boolean> =>
-    withTimeout(probe, patience).catch(() => false);
 
   function stop(): void {
     current?.abort();
@@ -42,21 +52,36 @@ export function createRecovery({probe, restart, report}: Link): Recovery {
     report(true);
   }
 
-  async function mend(patience: number, signal: AbortSignal): Promise<void> {
-    let answered = patience > 0 && (await answers(patience));
+  /** Tries overlap, so that a slow answer counts as well as a quick one. */
+  async function untilReached(signal: AbortSignal): Promise<void> {
     const since = Date.now();
-    while (!answered && !signal.aborted) {
-      const wait = backoff(Date.now() - since);
-      const nextTryAt = Date.now() + wait;
-      await restart();
-      answered = await answers(Math.max(wait, PATIENCE.restart));
-      if (!answered && !signal.aborted) {
-        report(false);
-        await delay(clamp(nextTryAt - Date.now(), 0, wait), {signal});
-      }
+    let reached = false;
+    let wake = noop;
+    while (!reached) {
+      reach().then(through => (reached ||= through) && wake());
+      await new Promise<void>((resolve, reject) => {
+        wake = resolve;
+        delay(backoff(Date.now() - since), {signal}).then(resolve, reject);
+      });
     }
-    if (!signal.aborted) {
-      heard();
+  }
+
+  /** It ends when an answer, however late, aborts it. */
+  async function mend(patience: number, signal: AbortSignal): Promise<void> {
+    const listen = (most: number): Promise<void> => {
+      probe().then(answered => answered && !signal.aborted && heard());
+      return delay(most, {signal});
+    };
+    delay(patience + BEFORE_BANNER, {signal}).then(() => report(false), noop);
+    if (patience > 0) {
+      await listen(patience);
+      await untilReached(signal);
+    }
+    // A restart throws away a stream that may be just slow, so each gets longer.
+    for (let most = PATIENCE.restart; !signal.aborted; most *= 2) {
+      await restart();
+      await listen(Math.min(most, PATIENCE.most));
+      await untilReached(signal);
     }
   }
 

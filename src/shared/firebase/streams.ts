@@ -5,6 +5,7 @@ import {
   getDocFromServer,
   type FirestoreError,
 } from 'firebase/firestore';
+import {httpsCallable} from 'firebase/functions';
 import {firebase} from './client';
 
 export const isDenied = (error: unknown): boolean =>
@@ -18,6 +19,12 @@ export const probeStream = (): Promise<boolean> =>
   getDocFromServer(doc(firebase().db, 'probes/stream')).then(
     () => true,
     isDenied,
+  );
+
+export const reachServer = (): Promise<boolean> =>
+  httpsCallable(firebase().functions, 'hello')().then(
+    () => true,
+    () => false,
   );
 
 /** Left to itself, the SDK takes half a minute to give up on a dead stream. */
