@@ -8,6 +8,8 @@ import {Spinner} from './Spinner';
 import {Text} from './Text';
 import {useLockedPress} from './useLockedPress';
 
+const ROW = 'min-h-12 flex-row items-center gap-3 py-2';
+
 interface Props {
   title: string;
   subtitle?: string;
@@ -36,7 +38,7 @@ export function Row({
     <Icon name="chevron-right" tone="outline" />
   );
   const content = (
-    <View className="min-h-12 flex-row items-center gap-3 py-2">
+    <>
       {!(cramped && trailing) && picture}
       <View className="flex-1">
         <Text
@@ -47,17 +49,17 @@ export function Row({
         {!!subtitle && <Text variant="caption">{subtitle}</Text>}
       </View>
       {locked ? <Spinner /> : (trailing ?? chevron)}
-    </View>
+    </>
   );
   return onPress ? (
     <Pressable
       role="button"
       disabled={locked}
       onPress={press}
-      className="active:opacity-60">
+      className={`${ROW} active:opacity-60`}>
       {content}
     </Pressable>
   ) : (
-    content
+    <View className={ROW}>{content}</View>
   );
 }

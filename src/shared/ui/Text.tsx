@@ -1,6 +1,6 @@
 import {tva} from '@gluestack-ui/utils/nativewind-utils';
 import {memoize} from 'es-toolkit';
-import type {ReactNode} from 'react';
+import {memo, type ReactNode} from 'react';
 import {Text as NativeText, type TextProps} from 'react-native';
 import {inks, type Ink} from '../theme/tones';
 
@@ -28,7 +28,7 @@ interface Props extends TextProps {
   tone?: Ink;
 }
 
-export function Text({
+export const Text = memo(function Text({
   variant = 'body',
   tone = variant === 'caption' || variant === 'section' ? 'muted' : 'ink',
   className,
@@ -41,4 +41,4 @@ export function Text({
       {...props}
     />
   );
-}
+});

@@ -1,4 +1,5 @@
-import {startTransition, useState, type ReactNode} from 'react';
+import {memo, startTransition, useRef, useState, type ReactNode} from 'react';
+import type {TextInput} from 'react-native';
 import {IconButton} from '@/shared/ui/IconButton';
 import {TextField} from '@/shared/ui/TextField';
 
@@ -8,13 +9,22 @@ interface Props {
   onSearch: (text: string) => void;
 }
 
-/** Draws each letter at once, and leaves the results to follow when there is time. */
-export function SearchBox({onSearch, ...field}: Props): ReactNode {
-  const [text, setText] = useState('');
+/** The field draws each letter by itself, and the results follow when there is time. */
+export const SearchBox = memo(function SearchBox({
+  onSearch,
+  ...field
+}: Props): ReactNode {
+  const input = useRef<TextInput>(null);
+  const [filled, setFilled] = useState(false);
 
   function change(typed: string): void {
-    setText(typed);
+    setFilled(typed !== '');
     startTransition(() => onSearch(typed.trim()));
+  }
+
+  function clear(): void {
+    input.current?.clear();
+    change('');
   }
 
   return (
@@ -26,19 +36,19 @@ export function SearchBox({onSearch, ...field}: Props): ReactNode {
       autoCorrect={false}
       autoComplete="off"
       enterKeyHint="search"
-      value={text}
+      ref={input}
       onChangeText={change}
       trailing={
-        text !== '' && (
+        filled && (
           <IconButton
             icon="close-circle"
             label="Clear search"
             tone="muted"
             className="-mr-3"
-            onPress={() => change('')}
+            onPress={clear}
           />
         )
       }
     />
   );
-}
+});

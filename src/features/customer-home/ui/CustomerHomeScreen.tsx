@@ -2,13 +2,13 @@ import type {ReactNode} from 'react';
 import {View} from 'react-native';
 import {OrderCard} from '@/entities/order/ui/OrderCard';
 import {Loaded} from '@/shared/firebase/Loaded';
-import {Button} from '@/shared/ui/Button';
 import {EmptyState} from '@/shared/ui/EmptyState';
 import {Screen} from '@/shared/ui/Screen';
 import {Section} from '@/shared/ui/Section';
 import {Text} from '@/shared/ui/Text';
 import {useCustomerHome} from '../model/useCustomerHome';
 import {ActiveOrderBanner} from './ActiveOrderBanner';
+import {RecentOrders} from './RecentOrders';
 import {ServiceTiles} from './ServiceTiles';
 
 export function CustomerHomeScreen(): ReactNode {
@@ -43,16 +43,7 @@ export function CustomerHomeScreen(): ReactNode {
             <Section
               title="Recent orders"
               action={{label: 'See all', onPress: seeAll}}>
-              {orders.map(order => (
-                <OrderCard key={order.id} order={order}>
-                  <Button
-                    variant="quiet"
-                    icon="repeat"
-                    label="Book again"
-                    onPress={() => bookAgain(order)}
-                  />
-                </OrderCard>
-              ))}
+              <RecentOrders orders={orders} onBookAgain={bookAgain} />
             </Section>
           ) : (
             !hasOpenOrders && (
