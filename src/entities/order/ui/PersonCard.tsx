@@ -16,9 +16,10 @@ import {CallButton} from './CallButton';
 import {ChatButton} from './ChatButton';
 
 function VehicleLine({vehicle}: {vehicle: Vehicle}): ReactNode {
+  const cramped = useCramped();
   return (
     <View className="flex-row items-center gap-3 rounded-2xl bg-inset px-3 py-2">
-      <VehicleArt kind={vehicle.class} width={useCramped() ? 40 : 72} />
+      <VehicleArt kind={vehicle.class} width={cramped ? 40 : 72} />
       <View className="flex-1 items-end">
         <Text variant="title">{formatPlate(vehicle.plate)}</Text>
         <Text variant="caption" className="text-right">

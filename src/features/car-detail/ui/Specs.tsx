@@ -6,12 +6,15 @@ import {
   FUEL_NAMES,
   TRANSMISSION_NAMES,
 } from '@/entities/car/model/words';
+import {useCramped} from '@/shared/theme/appearance';
 import {Icon, type IconName} from '@/shared/ui/Icon';
 import {Text} from '@/shared/ui/Text';
 
 function Spec({icon, label}: {icon: IconName; label: string}): ReactNode {
+  const share = useCramped() ? 'min-w-[45%]' : 'min-w-[22%]';
   return (
-    <View className="min-w-[22%] grow items-center gap-1 rounded-2xl bg-inset px-1.5 py-3">
+    <View
+      className={`${share} grow items-center gap-1 rounded-2xl bg-inset px-1.5 py-3`}>
       <Icon name={icon} />
       <Text variant="label">{label}</Text>
     </View>

@@ -11,7 +11,7 @@ const UNDER_PANEL = 28;
 export function PinMap({map, moving, moveHere}: Pin): ReactNode {
   const {Map} = ports();
   return (
-    <View className="flex-1">
+    <View className="min-h-40 flex-1">
       <View
         className="absolute left-0 right-0 top-0 bg-inset"
         style={{bottom: -UNDER_PANEL}}>

@@ -3,6 +3,7 @@ import {View} from 'react-native';
 import type {User} from '@domain/accounts/user';
 import {formatPhone} from '@domain/input/phone';
 import {useOnline} from '@/shared/connectivity/connectivity';
+import {useCramped} from '@/shared/theme/appearance';
 import {Avatar} from '@/shared/ui/Avatar';
 import {Button} from '@/shared/ui/Button';
 import {Card} from '@/shared/ui/Card';
@@ -39,11 +40,12 @@ function NameForm({
 
 export function Identity({user}: {user: User}): ReactNode {
   const [renaming, setRenaming] = useState(false);
+  const cramped = useCramped();
   const close = (): void => setRenaming(false);
   return (
     <>
       <Card variant="summary" className="flex-row items-center p-4 pr-1">
-        <Avatar name={user.name} />
+        {!cramped && <Avatar name={user.name} />}
         <View className="flex-1">
           <Text variant="heading" numberOfLines={3}>
             {user.name}

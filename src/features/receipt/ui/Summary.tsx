@@ -5,6 +5,7 @@ import {SERVICE_NAMES, type Order, type Side} from '@domain/orders/order';
 import {paymentWords} from '@/entities/order/model/moneyWords';
 import {statusWords} from '@/entities/order/model/statusWords';
 import {serverNow} from '@/shared/clock/serverClock';
+import {useCramped} from '@/shared/theme/appearance';
 import {ServiceArt} from '@/shared/ui/art/ServiceArt';
 import {Badge} from '@/shared/ui/Badge';
 import {Card} from '@/shared/ui/Card';
@@ -13,6 +14,7 @@ import {formatStamp} from '../model/facts';
 
 export function Summary({order, side}: {order: Order; side: Side}): ReactNode {
   const {detail, ...status} = statusWords(order, side, serverNow());
+  const cramped = useCramped();
   const stands = order.open || order.status === 'completed';
   return (
     <Card variant="summary">
@@ -23,7 +25,7 @@ export function Summary({order, side}: {order: Order; side: Side}): ReactNode {
             {formatStamp(order.scheduledAt ?? order.createdAt)}
           </Text>
         </View>
-        <ServiceArt service={order.service} width={88} />
+        {!cramped && <ServiceArt service={order.service} width={88} />}
       </View>
       <Text
         variant="hero"
