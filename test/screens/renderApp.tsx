@@ -20,7 +20,7 @@ import {memoryStore} from '../support/memoryStore';
 // React Native loads each of its parts on first use, so with a cold cache Babel runs
 // in the middle of a test. Waits count fake time, which a slow machine can't use up.
 jest.setTimeout(15 * MINUTE);
-jest.useFakeTimers();
+jest.useFakeTimers({doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate']});
 
 // Classes become styles through NativeWind's phone runtime, as they do on a phone.
 beforeEach(() => {

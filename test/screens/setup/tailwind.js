@@ -3,11 +3,15 @@ const {createHash} = require('node:crypto');
 const {memoize} = require('es-toolkit');
 
 const stylesFor = memoize(platform =>
-  execFileSync('npx', ['--no', '--', 'tailwindcss', '--input=global.css'], {
-    env: {...process.env, NATIVEWIND_OS: platform},
-    encoding: 'utf8',
-    stdio: 'pipe',
-  }),
+  execFileSync(
+    'npx',
+    ['--no', '--', 'tailwindcss', '--input=global.css', '--no-autoprefixer'],
+    {
+      env: {...process.env, NATIVEWIND_OS: platform},
+      encoding: 'utf8',
+      stdio: 'pipe',
+    },
+  ),
 );
 
 /** A Jest transformer: global.css exports the CSS that Metro gives NativeWind. */
