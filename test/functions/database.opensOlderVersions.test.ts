@@ -9,6 +9,9 @@ import {playScene} from '../fixtures/scene';
 import {asDataUrl, picture} from '../support/people';
 import {inWorld, type World} from '../support/world';
 
+// Each test makes some hundred calls in turn.
+jest.setTimeout(5 * MINUTE);
+
 async function photoBy(world: World, uid, orderId) {
   const photoKey = randomUUID();
   const dataUrl = asDataUrl(await picture().toBuffer());
@@ -132,5 +135,4 @@ test(
       shapeOf(saved(NEWEST, 'database')),
     );
   }),
-  3 * MINUTE,
 );
