@@ -24,6 +24,13 @@ export function parseArea(text: string): Parsed<string> {
     : accepted(area);
 }
 
+const AREA_NAME =
+  /^(?:[a-z]+|(?:[a-z\d.]+ ){1,2}(?:road|street|marg|nagar|layout|colony|town|city)|sector \d+)$/i;
+
+/** Text that is plainly a street or area, and so needn't be kept private. */
+export const isAreaName = (text: string): boolean =>
+  AREA_NAME.test(tidyText(text)) && parseArea(text).ok;
+
 /** "MG Road, Bengaluru", or the point's own description when no area was typed. */
 export function labelFor(area: string, {label, town}: Whereabouts): string {
   if (area === '') return label;

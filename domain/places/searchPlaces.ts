@@ -1,11 +1,13 @@
 import {memoize, uniqBy} from 'es-toolkit';
 import {TEXT_LIMITS} from '../limits';
 import {readRow, ROWS, STATES, type ListedPlace} from './gazetteer';
+import {metresBetween, type Point} from './geo';
 import {foldName, slipsBetween} from './spelling';
 import {townOf, type Town} from './towns';
 
 const MOST_RESULTS = 8;
 const MOST_WORDS_IN_A_NAME = 6;
+const NEARBY_METRES = 60_000;
 const NO_MATCH = -Infinity;
 
 /** Added to a place's size, where ten times the people is worth 1. */
@@ -16,6 +18,7 @@ const WORTH = {
   eachSlip: -1.5,
   otherName: -1,
   state: 2,
+  nearby: 1.5,
 };
 
 interface Match {
@@ -106,7 +109,7 @@ function matchesOf(typed: string): Match[] {
 }
 
 /** The bundled towns, localities and airports that the text may mean, best first. */
-export function searchPlaces(text: string): ListedPlace[] {
+export function searchPlaces(text: string, near?: Point): ListedPlace[] {
   const typed = foldName(text.slice(0, TEXT_LIMITS.address)).replace(
     /( india| \d{6})+$/,
     '',
@@ -114,6 +117,11 @@ export function searchPlaces(text: string): ListedPlace[] {
   if (typed === '') return [];
 
   const matches = matchesOf(typed);
+  for (const match of matches) {
+    if (near && metresBetween(near, match.place) < NEARBY_METRES) {
+      match.score += WORTH.nearby;
+    }
+  }
   matches.sort((a, b) => b.score - a.score);
   return uniqBy(matches, ({place}) => place.label)
     .slice(0, MOST_RESULTS)

@@ -1,4 +1,4 @@
-import {areaIn, labelFor, parseArea} from '@domain/places/area';
+import {areaIn, isAreaName, labelFor, parseArea} from '@domain/places/area';
 import {describePoint} from '@domain/places/describePoint';
 import {readRow, ROWS} from '@domain/places/gazetteer';
 import {nearestTown} from '@domain/places/nearestTown';
@@ -44,6 +44,20 @@ test.each(['', '  ', '(*[', 'zzzzqq', 'x'.repeat(10_000)])(
     expect(searchPlaces(typed)).toEqual([]);
   },
 );
+
+test('a place nearby comes first, but not before one that is named in full', () => {
+  const first = (typed: string) =>
+    searchPlaces(typed, {lat: 12.976, lng: 77.607})[0].name;
+  expect(first('airport')).toBe('Kempegowda International Airport');
+  expect(first('Mumbai')).toBe('Mumbai');
+  expect(first('Che')).toBe('Chennai');
+});
+
+test('a search that found nothing names the place only if it is plainly an area', () => {
+  const areas = ['Koramangala', 'MG Road', '100 Feet Road', 'Sector 62'];
+  const others = ['Palm Court', '12 MG Road', 'Asha Rao, MG Road', 'Flat 4'];
+  expect([...areas, ...others].filter(isAreaName)).toEqual(areas);
+});
 
 test('labels are unique, and every place belongs to a listed town', () => {
   const places = ROWS.map(readRow);

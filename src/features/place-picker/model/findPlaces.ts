@@ -26,6 +26,7 @@ export function findPlaces(
   text: string,
   {saved, recent}: OwnPlaces,
   list: PlaceList | null,
+  near: Point | undefined,
 ): Found {
   if (looksLikeCoordinates(text)) {
     return {saved: [], recent: [], listed: [], pasted: parseCoordinates(text)};
@@ -42,7 +43,7 @@ export function findPlaces(
     recent: recent
       .filter(place => matches(fullAddress(place)))
       .filter(place => !saved.some(each => isSamePlace(each.place, place))),
-    listed: list?.searchPlaces(text) ?? [],
+    listed: list?.searchPlaces(text, near) ?? [],
     pasted: null,
   };
 }

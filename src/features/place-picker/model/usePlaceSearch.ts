@@ -1,4 +1,5 @@
 import {useLayoutEffect, useState} from 'react';
+import {isAreaName} from '@domain/places/area';
 import type {ListedPlace} from '@domain/places/gazetteer';
 import type {AddressedPlace} from '@domain/places/place';
 import {
@@ -51,6 +52,7 @@ export function usePlaceSearch({
   const recent = useRecentPlaces(({places}) => places);
   const list = usePlaceList();
   const {locate, fault} = useMyLocation();
+  const known = current ?? near ?? recent[0] ?? saved[0]?.place;
   useLayoutEffect(() => navigation.setOptions({title}), [navigation, title]);
 
   function pinAt(start: PinStart | null): void {
@@ -61,7 +63,7 @@ export function usePlaceSearch({
   }
 
   return {
-    ...findPlaces(text, {saved: slot ? [] : saved, recent}, list),
+    ...findPlaces(text, {saved: slot ? [] : saved, recent}, list, known),
     text,
     search,
     fault,
@@ -91,11 +93,9 @@ export function usePlaceSearch({
       }),
     pinHere: async () => pinAt(await locate()),
     async pinNearby() {
-      const known = current ?? near ?? recent[0] ?? saved[0]?.place;
       const point = known ?? (await locate());
-      pinAt(
-        point && {lat: point.lat, lng: point.lng, address: text, zoom: 'city'},
-      );
+      const words = isAreaName(text) ? {label: text} : {address: text};
+      pinAt(point && {lat: point.lat, lng: point.lng, ...words, zoom: 'city'});
     },
   };
 }
