@@ -28,6 +28,7 @@ import {priceOf} from './prices';
 import {problemsIn} from './problemsIn';
 import {rememberRecipient} from './recentRecipients';
 import {useNextStep} from './useNextStep';
+import {usePickupHere} from './usePickupHere';
 
 interface Options<Draft> {
   useDraft: KeptStore<Draft>;
@@ -64,7 +65,11 @@ export function useBookingForm<Draft extends TripDraft>({
   const scrollRef = useRef<ScrollView>(null);
   const [tried, setTried] = useState(false);
 
-  const standIns: Partial<Draft> = {...defaults, wantsPin: useUser()?.wantsPin};
+  const standIns: Partial<Draft> = {
+    ...defaults,
+    pickup: usePickupHere(useDraft(({dropoff}) => dropoff)),
+    wantsPin: useUser()?.wantsPin,
+  };
   const filled = (draft: Draft): Draft =>
     mapValues(draft, (value, name) => value ?? standIns[name] ?? null) as Draft;
   const values = filled(useDraft());

@@ -1,7 +1,5 @@
 import {StackActions, useNavigation} from '@react-navigation/native';
 import {compact, pick} from 'es-toolkit';
-import {LIMITS} from '@domain/limits';
-import {metresBetween} from '@domain/places/geo';
 import {useUser} from '@/entities/account/model/account';
 import {
   useOutstationDraft,
@@ -10,7 +8,6 @@ import {
 } from '@/entities/order/model/drafts';
 import type {MapPin, MapProps} from '@/shared/ports/map';
 import {useBookingForm, type BookingForm} from './useBookingForm';
-import {usePlaceHere} from './usePlaceHere';
 import {useWaits, type Waits} from './useWaits';
 
 interface TaxiForm extends BookingForm<TaxiDraft> {
@@ -33,17 +30,9 @@ function mapOf({pickup, dropoff}: TaxiDraft): TaxiForm['map'] {
 
 export function useTaxiForm(): TaxiForm {
   const navigation = useNavigation();
-  const here = usePlaceHere();
-  const endsHere = useTaxiDraft(
-    ({dropoff}) =>
-      !!here &&
-      !!dropoff &&
-      metresBetween(here, dropoff) <= LIMITS.shortestTripMetres,
-  );
   const form = useBookingForm({
     useDraft: useTaxiDraft,
     defaults: {
-      pickup: endsHere ? null : here,
       vehicleClass: useUser()?.defaultVehicleClass ?? 'mini',
     },
     choiceOf: ({vehicleClass}) => vehicleClass,

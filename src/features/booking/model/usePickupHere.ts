@@ -1,4 +1,6 @@
 import {useEffect, useState} from 'react';
+import {LIMITS} from '@domain/limits';
+import {metresBetween, type Point} from '@domain/places/geo';
 import type {AddressedPlace} from '@domain/places/place';
 import {loadPlaceList} from '@/entities/place/model/placeList';
 import {ports} from '@/shared/ports/ports';
@@ -13,11 +15,15 @@ async function findPlaceHere(): Promise<AddressedPlace | null> {
   return {lat, lng, label, address: '', placeId: null};
 }
 
-/** Where the phone was when the screen opened. Null if it can't or may not say. */
-export function usePlaceHere(): AddressedPlace | null {
+/** Where the phone was when the screen opened. Null if it can't say, or the trip ends there. */
+export function usePickupHere(dropoff: Point | null): AddressedPlace | null {
   const [here, setHere] = useState<AddressedPlace | null>(null);
   useEffect(() => {
     findPlaceHere().then(setHere);
   }, []);
-  return here;
+  const endsHere =
+    here &&
+    dropoff &&
+    metresBetween(here, dropoff) <= LIMITS.shortestTripMetres;
+  return endsHere ? null : here;
 }
