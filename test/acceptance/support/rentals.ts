@@ -14,7 +14,7 @@ import type {Person} from '../../../dev/city/people';
 import type {Area} from './area';
 import {tapTime} from './booking';
 import {button, shown, textbox, type Scope} from './locators';
-import {pickCity, pickPlace} from './places';
+import {pickCity, pickPlace, placeField} from './places';
 
 /** A date of the month after next, which stands in for June: 0 is the day before its first. */
 export function june(date: number): Day {
@@ -100,9 +100,9 @@ export async function describeCar(page: Page, area: Area) {
   for (const name of ['Sedan', 'Automatic', 'Petrol']) {
     await page.getByRole('radio', {name}).click();
   }
-  await pickCity(page, 'City', area.town);
   await pickPlace(page, 'Hand-over address', {
     ...area.pickup,
     address: '14, Temple Street',
   });
+  await expect(placeField(page, 'City')).toContainText(area.town.label);
 }

@@ -1,18 +1,28 @@
 import {useEffect} from 'react';
+import type {Point} from '@domain/places/geo';
 import {useRentalSearch} from '@/entities/order/model/drafts';
 import {loadPlaceList} from '@/entities/place/model/placeList';
 import {useRecentPlaces} from '@/entities/place/model/recentPlaces';
+import {ports} from '@/shared/ports/ports';
 
-/** Until the customer has chosen a city, takes the one where they last booked. */
+async function findHere(): Promise<Point | null> {
+  const reading = await ports().location.read();
+  return 'fault' in reading ? null : reading.fix;
+}
+
+async function guessCity(): Promise<void> {
+  const point = useRecentPlaces.getState().places[0] ?? (await findHere());
+  if (point) {
+    const {label} = (await loadPlaceList()).nearestTown(point);
+    useRentalSearch.setState(({city}) => ({city: city ?? label}));
+  }
+}
+
+/** Until the customer has chosen a city, takes the one where they last booked, or else where they are. */
 export function useLikelyCity(): void {
   useEffect(() => {
-    const [place] = useRecentPlaces.getState().places;
-    if (place && !useRentalSearch.getState().city) {
-      loadPlaceList().then(({nearestTown}) =>
-        useRentalSearch.setState(({city}) => ({
-          city: city ?? nearestTown(place).label,
-        })),
-      );
+    if (!useRentalSearch.getState().city) {
+      guessCity();
     }
   }, []);
 }
