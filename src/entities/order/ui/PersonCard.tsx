@@ -50,7 +50,11 @@ export function PersonCard({order}: {order: Order}): ReactNode {
           <Text variant="strong" numberOfLines={2}>
             {name}
           </Text>
-          <Score rating={person.rating} of={sideName(order, side)} />
+          {person.name ? (
+            <Score rating={person.rating} of={sideName(order, side)} />
+          ) : (
+            <Text variant="caption">Account deleted</Text>
+          )}
         </View>
         {reachable && <ChatButton order={order} />}
         {!!phone && <CallButton name={name} phone={phone} />}

@@ -45,10 +45,7 @@ export function StandingNotice({kind}: {kind: ProviderKind}): ReactNode {
         <Notice
           tone="danger"
           title={STANDING_NAMES.suspended}
-          message={
-            standing.reason ||
-            'You can’t take new work until Chowk lifts the suspension.'
-          }
+          message={`You can’t take new work until Chowk lifts the suspension.${standing.reason ? `\nReason: ${standing.reason}` : ''}`}
         />
       );
     default:
