@@ -37,6 +37,8 @@ export interface Desk {
   signInToken(phone: string): string;
   nextStop(providerId: string): Point | null;
   decide(profileId: string, approval: Approval): void;
+  reply(reportId: string, text: string): void;
+  bringForward(orderId: string): void;
   simulate(on: boolean): void;
 }
 

@@ -17,6 +17,12 @@ export async function decide(
   await batch.commit();
 }
 
+export async function reply(reportId: string, text: string): Promise<void> {
+  await localServer.db
+    .collection('operatorActions')
+    .add({action: 'reply', target: reportId, text});
+}
+
 export async function applicants(): Promise<Applicant[]> {
   const profiles = await find('providerProfiles');
   const users = keyBy(await find('users'), user => user.id);

@@ -8,7 +8,8 @@ import {find, localServer, read} from '../functions/localServer';
 import type {Desk} from './client';
 import {LocalGateway} from './gateway';
 import {Link} from './link';
-import {applicants, decide} from './operator';
+import {applicants, decide, reply} from './operator';
+import {bringForward, scheduledOrders} from './scheduled';
 import type {Sms} from './types';
 
 type Answers = {
@@ -37,6 +38,8 @@ const answers: Answers = {
     books: gateway.books(),
     simulating: isSimulating(),
     applicants: (await applicants()).filter(({phone}) => !isSimulated(phone)),
+    scheduled: await scheduledOrders(),
+    unanswered: await find('reports', {reply: null}),
   }),
   serial: of => serials[of]++,
 
@@ -71,6 +74,8 @@ const answers: Answers = {
   },
   nextStop: nextStopOf,
   decide,
+  reply,
+  bringForward,
   simulate,
 };
 

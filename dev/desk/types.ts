@@ -1,4 +1,6 @@
 import type {Paise} from '@domain/money';
+import type {Order} from '@domain/orders/order';
+import type {Report} from '@domain/orders/report';
 import type {Approval, ProviderKind} from '@domain/providers/provider';
 import type {Instant} from '@domain/time';
 
@@ -57,4 +59,6 @@ export interface Overview {
   books: Charge[];
   simulating: boolean;
   applicants: Applicant[];
+  scheduled: Order[];
+  unanswered: Report[];
 }

@@ -1,7 +1,7 @@
 import type {Page} from '@playwright/test';
-import {TIMES} from '@domain/limits';
 import {addDays, DAY, dayOf, HOUR, instantOf} from '@domain/time';
 import type {Person} from '../../dev/city/people';
+import {askDesk} from '../../dev/desk/client';
 import {
   farAway,
   fillCourier,
@@ -21,12 +21,7 @@ const RETURN = START + 2 * DAY;
 /** Stands for the days of waiting: the customer's one order is now half an hour off. */
 async function bringForward(customer: Person) {
   const {id} = (await ordersPlacedBy(customer))[0]!;
-  const now = Date.now();
-  await operator.db.doc(`orders/${id}`).update({
-    scheduledAt: new Date(now + TIMES.lead),
-    search: {startsAt: new Date(now), endsAt: new Date(now + TIMES.search)},
-    dueAt: new Date(now),
-  });
+  await askDesk('bringForward', id);
 }
 
 async function goOnline(page: Page) {

@@ -26,7 +26,7 @@ function Application(applicant: Applicant): ReactNode {
   }
 
   return (
-    <li className="application">
+    <li className="task">
       <div>
         <strong>{name}</strong>{' '}
         <span className={`badge ${status}`}>{capitalize(status)}</span>

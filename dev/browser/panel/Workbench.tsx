@@ -4,6 +4,8 @@ import type {Overview} from '../../desk/types';
 import {Approvals} from './Approvals';
 import {useDesk} from './desk';
 import {PhoneControls} from './PhoneControls';
+import {Reports} from './Reports';
+import {Scheduled} from './Scheduled';
 import {usePhone} from './usePhone';
 import {Gateway, Inbox, Logins, Simulation} from './WorldCards';
 
@@ -35,8 +37,10 @@ function Running({overview}: {overview: Overview}): ReactNode {
         )}
         <Simulation {...overview} />
         <Gateway {...overview} />
-        <Logins />
+        <Scheduled {...overview} />
         <Inbox {...overview} />
+        <Logins />
+        <Reports {...overview} />
         <Approvals {...overview} />
       </div>
     </>

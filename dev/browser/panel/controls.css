@@ -121,7 +121,7 @@ li {
   }
 }
 
-.application {
+.task {
   display: flex;
   flex-wrap: wrap;
   align-items: center;
