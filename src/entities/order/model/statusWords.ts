@@ -127,6 +127,14 @@ function tripRow(order: Order, now: Instant): Row {
       `No ${noun} is confirmed yet. The search starts ${start}.`,
     ];
   }
+  if (order.turnedAt) {
+    return [
+      'On the trip',
+      'info',
+      'You are on your way back.',
+      'Drive your rider back.',
+    ];
+  }
   switch (order.status) {
     case 'searching':
       return [
