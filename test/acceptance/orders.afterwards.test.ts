@@ -136,5 +136,8 @@ test('a reported problem shows on the order, with the operator’s reply and ref
   });
   await actions.add({action: 'refund', target: orderId});
   await expect(shown(page, 'We are sorry.')).toBeVisible();
+  await expect
+    .poll(async () => (await phone.device()).notices.map(({body}) => body))
+    .toContain('We are sorry.');
   await expect(shown(page, '₹110 refunded')).toBeVisible();
 });

@@ -61,6 +61,12 @@ export const ownReports = (orderId: string, uid: string): Query<'reports'> => ({
   limit: LONGEST_LIST,
 });
 
+export const reportsBy = (uid: string): Query<'reports'> => ({
+  from: 'reports',
+  where: [['authorId', '==', uid]],
+  limit: LONGEST_LIST,
+});
+
 export const endedOrders = (uid: string, limit: number): Query<'orders'> => ({
   from: 'orders',
   where: [

@@ -20,6 +20,7 @@ import {
 } from './knownOrders';
 import {useKeptPings} from './latestPing';
 import {lostJobNotice, noticesOf} from './notices';
+import {watchReplies} from './replies';
 import {isJobOf} from './stages';
 
 function receive(orders: Order[], uid: string): void {
@@ -79,6 +80,7 @@ export const watchOrders = (uid: string): Stop =>
   stopAll(
     watchSide(uid, 'customer'),
     watchSide(uid, 'provider'),
+    watchReplies(uid),
     useKnownOrders.subscribe(forgetEndedDetails),
     undoRefusedSteps(),
   );

@@ -5,6 +5,7 @@ import {useController} from 'react-hook-form';
 import {v4 as uuid} from 'uuid';
 import type {InferType} from 'yup';
 import {reportForm} from '@domain/contract/forms';
+import {awaitReplyTo} from '@/entities/order/model/replies';
 import {
   usePhotoUploads,
   type PhotoUploads,
@@ -45,6 +46,7 @@ export function useReport(orderId: string): Reporting {
     async onSubmit(values) {
       const reportId = idOf(JSON.stringify(values));
       await call('reportProblem', {orderId, reportId, ...values});
+      awaitReplyTo(reportId);
       draft.discard();
       toast('Your report is with Chowk support.');
       if (navigation.isFocused()) {
