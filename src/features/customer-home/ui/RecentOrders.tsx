@@ -9,7 +9,7 @@ interface Props {
 }
 
 export function RecentOrders({orders, onBookAgain}: Props): ReactNode {
-  // Only the first is in view as Home opens, so the rest follow a frame later.
+  // Only the first fits on the screen, so the rest follow a frame later.
   const count = useDeferredValue(Infinity, 1);
   return orders.slice(0, count).map(order => (
     <OrderCard key={order.id} order={order}>
