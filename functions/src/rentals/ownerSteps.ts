@@ -5,7 +5,8 @@ import {
   isRental,
   type Rental,
 } from '@domain/rentals/rental';
-import {eachDay, formatMoment, HOUR} from '@domain/time';
+import {eachDay, HOUR} from '@domain/time';
+import {formatWhen} from '@domain/when';
 import {command} from '../core/atomically';
 import type {Work} from '../core/work';
 import {assign} from '../orders/assign';
@@ -99,7 +100,7 @@ export const inspectCar = command<'inspectCar'>(
       if (work.now < earliest) {
         throw new Refusal(
           'conflict',
-          `It is too early. The hand-over opens: ${formatMoment(earliest, work.now)}.`,
+          `It is too early. The hand-over opens ${formatWhen(earliest, work.now)}.`,
         );
       }
       return move(work, rental, 'in_progress', 'provider', {
