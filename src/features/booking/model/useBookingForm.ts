@@ -73,7 +73,7 @@ export function useBookingForm<Draft extends TripDraft>({
   const filled = (draft: Draft): Draft =>
     mapValues(draft, (value, name) => value ?? standIns[name] ?? null) as Draft;
   const values = filled(useDraft());
-  const schema: AnyObjectSchema = BOOKINGS[values.service];
+  const schema = BOOKINGS[values.service] as AnyObjectSchema;
 
   const problems = problemsIn(schema, values, now);
   const priced = Object.keys(TRIPS[values.service].fields) as (keyof Draft &

@@ -8,7 +8,7 @@ import {
   usePosition,
 } from '@/entities/provider/model/position';
 import {useOnlineKind} from '@/entities/provider/model/profiles';
-import {isOnline} from '@/shared/connectivity/connectivity';
+import {connection, isOnline} from '@/shared/connectivity/connectivity';
 import {call} from '@/shared/firebase/call';
 import {stopAll} from '@/shared/firebase/listen';
 import type {Fix} from '@/shared/ports/location';
@@ -29,6 +29,8 @@ export function usePositionReports(): void {
     } else if (fix && kind && untilHeartbeat.current <= 0 && isOnline()) {
       untilHeartbeat.current = READINGS_PER_HEARTBEAT;
       const {lat, lng, mocked} = fix;
+      // Offers come by the listeners' stream, which can die unnoticed while calls get through.
+      connection.check();
       call('reportPosition', {kind, lat, lng, mocked}).catch(() => {
         untilHeartbeat.current = 0;
       });
