@@ -154,6 +154,7 @@ service cloud.firestore {
 
     match /offers/{id} {
       allow get: if isMe(id);
+      allow list: if isMe(resource.data.providerId) && isPaged();
     }
 
     match /orders/{id} {

@@ -21,6 +21,7 @@ export const OFFERED_FIELDS = [
 /** Its id is the provider's user id, as a person has one offer at a time. */
 export interface Offer extends Pick<Order, (typeof OFFERED_FIELDS)[number]> {
   id: string;
+  providerId: string;
   orderId: string;
   metresToPickup: number;
   earnings: Paise;

@@ -76,7 +76,7 @@ const TABLE = [
   ['orderContacts', 'a rental request', s => s.rentalId, {get: RIDER}],
   ['orderContacts', 'yesterday’s job', s => s.doneId, {get: RIDER}],
   ['orderPins', 'under way', null, {get: RIDER}],
-  ['offers', 'a live one', null, {get: ['offered']}],
+  ['offers', 'a live one', null, {get: ['offered'], list: ['offered']}],
   [
     'locationPings',
     'under way',

@@ -18,6 +18,7 @@ export function makeOffer(
   work.put('offers', {
     ...pick(order, OFFERED_FIELDS),
     id: profile.userId,
+    providerId: profile.userId,
     orderId: order.id,
     metresToPickup: round(metres),
     earnings: earningsOf(order),

@@ -2,7 +2,14 @@ import type {LaunchOptions} from '@playwright/test';
 import which from 'which';
 import {exitWith, SetupProblem} from '../../../dev/emulators/prerequisites';
 
-const NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'chrome'];
+/** The headless shell comes first, as it draws no browser around each page. */
+const NAMES = [
+  'chromium-headless-shell',
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+  'chrome',
+];
 
 function findChromium(): string {
   const chosen = process.env.CHOWK_CHROMIUM;

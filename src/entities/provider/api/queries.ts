@@ -12,6 +12,16 @@ export const profilesOf = (uid: string): Query<'providerProfiles'> => ({
   limit: PROVIDER_KINDS.length,
 });
 
+/**
+ * A query, though there is one document at most. The SDK dates a missing document
+ * afresh at each snapshot, and ignores its creation if that is heard out of order.
+ */
+export const offersTo = (uid: string): Query<'offers'> => ({
+  from: 'offers',
+  where: [['providerId', '==', uid]],
+  limit: 1,
+});
+
 export const availabilityOf = (uid: string): Query<'availability'> => ({
   from: 'availability',
   where: [['providerId', '==', uid]],

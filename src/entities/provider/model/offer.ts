@@ -4,7 +4,8 @@ import type {Offer} from '@domain/orders/offer';
 import {SERVICE_NAMES} from '@domain/orders/order';
 import {notify} from '@/shared/actions/notify';
 import {serverNow} from '@/shared/clock/serverClock';
-import {stopAll, watchDoc, type Stop} from '@/shared/firebase/listen';
+import {stopAll, watchQuery, type Stop} from '@/shared/firebase/listen';
+import {offersTo} from '../api/queries';
 
 const useOffers = create<{offer: Offer | null}>(() => ({offer: null}));
 
@@ -22,4 +23,7 @@ function receive(offer: Offer | null): void {
 }
 
 export const watchOffer = (uid: string): Stop =>
-  stopAll(watchDoc('offers', uid, receive), () => receive(null));
+  stopAll(
+    watchQuery(offersTo(uid), ([offer]) => receive(offer ?? null)),
+    () => receive(null),
+  );
