@@ -1,4 +1,5 @@
 import {signInWithCustomToken} from 'firebase/auth';
+import {disableNetwork} from 'firebase/firestore';
 import {switchRole, useAccount} from '@/entities/account/model/account';
 import {signOut} from '@/entities/account/model/signOut';
 import {useAppearance} from '@/shared/theme/appearance';
@@ -46,6 +47,7 @@ export const remote = {
   account: useAccount,
   appearance: useAppearance,
   signInAs,
+  hangUp: (): Promise<void> => started.then(({db}) => disableNetwork(db)),
   setNetwork,
   placeAt,
   setMocked,

@@ -76,6 +76,11 @@ export class Phone {
   }
 
   async switchOff() {
+    // The emulator would go on running a vanished page's queries at every write.
+    await Promise.allSettled([
+      this.page.waitForResponse(/TYPE=terminate/, {timeout: 1000}),
+      this.page.evaluate(() => void window.remote.hangUp()),
+    ]);
     await this.page.context().close();
     await askDesk('closeLink', this.id);
   }

@@ -19,7 +19,7 @@ export const SearchBox = memo(function SearchBox({
 
   function change(typed: string): void {
     setFilled(typed !== '');
-    startTransition(() => onSearch(typed.trim()));
+    requestAnimationFrame(() => startTransition(() => onSearch(typed.trim())));
   }
 
   function clear(): void {
