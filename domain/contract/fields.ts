@@ -76,7 +76,7 @@ export function money(least: Paise, most: Paise): yup.NumberSchema<number> {
   return numeric(parseRupees).min(least, range).max(most, range);
 }
 
-export function choice<Value extends string>(
+export function choice<const Value extends string>(
   values: readonly Value[],
   message = 'Choose one of the options.',
 ): yup.StringSchema<Value> {

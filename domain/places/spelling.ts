@@ -6,7 +6,7 @@ export function foldName(name: string): string {
     .normalize('NFKD')
     .toLowerCase()
     .replace(/[\u0300-\u036F]|[\u200B-\u200F'’]/g, '')
-    .replace(/[^a-z\d\u0600-\u06FF\u0900-\u0D7F]+/g, ' ')
+    .replace(/[^\u0900-\u0D7F\u0600-\u06FFa-z\d]+/g, ' ')
     .trim();
 }
 
