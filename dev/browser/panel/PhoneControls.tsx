@@ -49,12 +49,10 @@ function Happenings({remote}: {remote: Remote}): ReactNode {
     ...shared
       .slice(-1)
       .map(({title, text}) => ({title: `Shared: ${title}`, body: text})),
-    ...navigated
-      .slice(-1)
-      .map(({lat, lng}) => ({
-        title: 'Opened directions',
-        body: `${lat}, ${lng}`,
-      })),
+    ...navigated.slice(-1).map(({lat, lng}) => ({
+      title: 'Opened directions',
+      body: `${lat}, ${lng}`,
+    })),
   ]);
   return (
     <Feed entries={entries} whenEmpty="Notices, calls and shares show here." />

@@ -12,7 +12,8 @@ export interface PlaceRequest {
   slot?: string;
 }
 
-export interface PinStart extends Point, Partial<Pick<AddressedPlace, 'label' | 'address'>> {
+export interface PinStart
+  extends Point, Partial<Pick<AddressedPlace, 'label' | 'address'>> {
   zoom?: MapProps['zoom'];
 }
 
