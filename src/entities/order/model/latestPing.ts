@@ -18,7 +18,7 @@ export const useKeptPings = keptStore<Partial<Record<string, LocationPing>>>(
   {},
 );
 
-function keepIfNewer(ping: LocationPing): void {
+export function keepIfNewer(ping: LocationPing): void {
   const last = useKeptPings.getState()[ping.orderId];
   if (last?.providerId !== ping.providerId || ping.at > last.at) {
     useKeptPings.setState({[ping.orderId]: ping});
