@@ -32,7 +32,7 @@ const configWith = (functionsDir?: string): object => ({
 
 const CLI_ENV = {
   // Left alone, the JVM grows to a quarter of the machine's memory.
-  JAVA_TOOL_OPTIONS: '-Xmx1536m -XX:+UseSerialGC -XX:TieredStopAtLevel=1',
+  JAVA_TOOL_OPTIONS: '-Xmx1536m -XX:+UseSerialGC',
   // Each call in flight takes a worker process of its own.
   FUNCTIONS_EMULATOR_PARALLEL: '6',
   FUNCTIONS_DISCOVERY_TIMEOUT: '120',
