@@ -3,7 +3,14 @@ import {TRIPS} from '../contract/booking';
 import {rentalFare, totalOf} from '../fares/fare';
 import {LIMITS} from '../limits';
 import type {Paise} from '../money';
-import {addDays, dayOf, instantOf, type Day, type Instant} from '../time';
+import {
+  addDays,
+  clockTimeOf,
+  dayOf,
+  instantOf,
+  type Day,
+  type Instant,
+} from '../time';
 import type {RentalCar} from './car';
 import {isCarFree, rentalDays} from './dates';
 
@@ -41,6 +48,18 @@ export const suggestedPeriod = (now: Instant): RentalPeriod => ({
   scheduledAt: instantOf(addDays(dayOf(now), 1), '10:00'),
   returnAt: instantOf(addDays(dayOf(now), 3), '10:00'),
 });
+
+/** The same period if it is still to come, or else as long a one from the same time tomorrow. */
+export function periodAgain(
+  {scheduledAt, returnAt}: RentalPeriod,
+  now: Instant,
+): RentalPeriod {
+  const start =
+    scheduledAt > now
+      ? scheduledAt
+      : instantOf(addDays(dayOf(now), 1), clockTimeOf(scheduledAt));
+  return {scheduledAt: start, returnAt: returnAt + start - scheduledAt};
+}
 
 const bookable = TRIPS.rental.pick(['scheduledAt', 'returnAt']);
 
