@@ -1,4 +1,4 @@
-import 'react-native-get-random-values';
+import '@/device/polyfills';
 import {AppRegistry} from 'react-native';
 import {App} from '@/app/App';
 import {devicePorts} from '@/device/devicePorts';

@@ -1,4 +1,4 @@
-import {act, screen} from '@testing-library/react-native';
+import {act, fireEvent, screen} from '@testing-library/react-native';
 import {DeviceEventEmitter, KeyboardAvoidingView} from 'react-native';
 import {renderApp, watchForComplaints} from './renderApp';
 
@@ -13,6 +13,22 @@ test('a fresh install opens on sign-in, styled, with nothing on the console', as
     color: '#FFFFFF',
   });
   expect(complaints()).toEqual([]);
+});
+
+test('a call goes to the functions of the project’s own region', async () => {
+  renderApp();
+
+  fireEvent.changeText(
+    await screen.findByLabelText('Mobile number'),
+    '98765 43210',
+  );
+  fireEvent.press(screen.getByText('Get code'));
+
+  await screen.findByText('Retry');
+  expect(fetch).toHaveBeenCalledWith(
+    'https://asia-south1-demo-chowk.cloudfunctions.net/requestCode',
+    expect.anything(),
+  );
 });
 
 test('the screens and the toasts make room for the keyboard', async () => {

@@ -40,5 +40,6 @@ exports.projects = ['android', 'ios'].map(platform => ({
     'react-native-gesture-handler/jestSetup',
     '@shopify/flash-list/jestSetup',
     '<rootDir>/test/screens/setup/libraries.js',
+    '<rootDir>/test/screens/setup/url.js',
   ],
 }));

@@ -1,3 +1,4 @@
+import '@/device/polyfills';
 import {act, render, screen} from '@testing-library/react-native';
 import {noop} from 'es-toolkit';
 import {getReactNativePersistence, inMemoryPersistence} from 'firebase/auth';
