@@ -7,6 +7,8 @@ import {askDesk} from '../../../dev/desk/client';
 // keeps any two areas at least 15 km apart, and a search reaches 5.
 const GRID = {south: 10, west: 73, degrees: 0.4, columns: 36, rows: 46};
 const NEAR_MIDDLE_METRES = 12_000;
+/** 5.0 km by road, at the starting rates. */
+const DROPOFF_METRES = 3846;
 
 async function unusedTown() {
   for (;;) {
@@ -17,7 +19,9 @@ async function unusedTown() {
         (Math.floor(square / GRID.columns) % GRID.rows) * GRID.degrees,
       lng: GRID.west + (square % GRID.columns) * GRID.degrees,
     });
-    if (town.metres < NEAR_MIDDLE_METRES) {
+    // The picker would label a drop-off that is nearer another town with that town's name.
+    const other = nearestTown(offset(town, DROPOFF_METRES, 0));
+    if (town.metres < NEAR_MIDDLE_METRES && other.label === town.label) {
       return town;
     }
   }
@@ -37,8 +41,7 @@ export async function claimArea() {
     /** So many metres north and east of the town's centre. */
     place,
     pickup: place('Clock Tower'),
-    /** 5.0 km by road, at the starting rates. */
-    dropoff: place('Railway Station', 3846),
+    dropoff: place('Railway Station', DROPOFF_METRES),
   };
 }
 
