@@ -39,6 +39,8 @@ export function labelFor(area: string, {label, town}: Whereabouts): string {
     : `${area}, ${town}`;
 }
 
-/** What was typed to make this label. */
+/** What was typed to make this label. Nothing was, if it begins with the town. */
 export const areaIn = (label: string, where: Whereabouts): string =>
-  label === where.label ? '' : label.replace(`, ${where.town}`, '');
+  label === where.label || label.startsWith(`${where.town}, `)
+    ? ''
+    : label.replace(`, ${where.town}`, '');

@@ -3,7 +3,7 @@ import type {Point} from './geo';
 
 export interface ListedPlace extends Point {
   /** A locality lies inside a bigger town. */
-  kind: 'town' | 'locality' | 'airport';
+  kind: 'town' | 'locality' | 'airport' | 'station';
   name: string;
   /** Old names, codes and local scripts, already folded for search. */
   otherNames: string[];
@@ -23,13 +23,21 @@ export const ROWS: readonly string[] = list.rows;
 
 export const STATES: readonly string[] = list.states;
 
+/** One spot that is named for itself, where a town or locality is an area. */
+export const isLandmark = ({kind}: ListedPlace): boolean =>
+  kind === 'airport' || kind === 'station';
+
+function kindInTown(name: string): ListedPlace['kind'] {
+  if (name.endsWith(' Airport')) return 'airport';
+  return name.endsWith(' Station') ? 'station' : 'locality';
+}
+
 export function readRow(row: string): ListedPlace {
   const [names = '', stateIndex, lat, lng, thousands, town] = row.split('|');
   const [name = '', ...otherNames] = names.split(';');
   const state = STATES[Number(stateIndex)] ?? '';
-  const part = name.endsWith(' Airport') ? 'airport' : 'locality';
   return {
-    kind: town ? part : 'town',
+    kind: town ? kindInTown(name) : 'town',
     name,
     otherNames,
     town: town ?? name,

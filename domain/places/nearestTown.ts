@@ -1,5 +1,5 @@
 import {once} from 'es-toolkit';
-import {readRow, ROWS, type ListedPlace} from './gazetteer';
+import {isLandmark, readRow, ROWS, type ListedPlace} from './gazetteer';
 import {metresBetween, type Point} from './geo';
 import {reachMetres} from './reach';
 import {townOf, type Town} from './towns';
@@ -8,7 +8,7 @@ import {townOf, type Town} from './towns';
 const NEARBY_DEGREES = 0.5;
 
 const settlements = once(() =>
-  ROWS.map(readRow).filter(({kind}) => kind !== 'airport'),
+  ROWS.map(readRow).filter(place => !isLandmark(place)),
 );
 
 /**

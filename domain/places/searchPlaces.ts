@@ -19,6 +19,8 @@ const WORTH = {
   otherName: -1,
   state: 2,
   nearby: 1.5,
+  endsAddress: 2,
+  inNamedTown: 5,
 };
 
 interface Match {
@@ -61,16 +63,23 @@ function byName(typed: string, fit: Fit): Match[] {
   return matches;
 }
 
-/** "Aurangabad, Bihar" or "Powai Mumbai": the last words say where the first lie. */
+const hasTownOf = ({town, state}: ListedPlace, matches: Match[]): boolean =>
+  matches.some(({place}) => place.label === `${town}, ${state}`);
+
+/** "Aurangabad, Bihar" or "Powai Bombay": the last words say where the first lie. */
 function byNameAndRegion(words: string[], fit: Fit): Match[] {
   return words.slice(1, MOST_WORDS_IN_A_NAME + 1).flatMap((_, index) => {
+    const named = byName(words.slice(0, index + 1).join(' '), fit);
+    if (named.length === 0) return [];
     const region = words.slice(index + 1).join(' ');
-    return byName(words.slice(0, index + 1).join(' '), fit)
-      .filter(({place}) =>
-        [place.state, `${place.town} ${place.state}`].some(name =>
-          name.toLowerCase().startsWith(region),
-        ),
-      )
+    const towns = byName(region, inFull);
+    const isRegion = (name: string): boolean =>
+      name.toLowerCase().startsWith(region);
+    const isInTown = (place: ListedPlace): boolean =>
+      place.kind !== 'town' &&
+      (isRegion(`${place.town} ${place.state}`) || hasTownOf(place, towns));
+    return named
+      .filter(({place}) => isRegion(place.state) || isInTown(place))
       .map(({place, score}) => ({place, score: score + WORTH.state}));
   });
 }
@@ -87,15 +96,26 @@ function byState(typed: string): Match[] {
 }
 
 /** "12 MG Road, Pune 411001": the places that an address names in full. */
-function insideAddress(words: string[]): Match[] {
-  return words
-    .flatMap((word, index) => [word, words.slice(index, index + 2).join(' ')])
+function insideAddress(typed: string): Match[] {
+  const words = typed.split(' ');
+  const named = words
+    .flatMap((_, at) => [1, 2, 3].map(size => words.slice(at, at + size)))
+    .map(phrase => phrase.join(' '))
     .filter(phrase => phrase.length > 3)
-    .flatMap(phrase => byName(phrase, inFull));
+    .flatMap(phrase =>
+      byName(phrase, inFull).map(match => ({...match, phrase})),
+    );
+  return named.map(({place, score, phrase}) => {
+    const bonus =
+      place.kind === 'town'
+        ? typed.endsWith(phrase) && WORTH.endsAddress
+        : hasTownOf(place, named) && WORTH.inNamedTown;
+    return {place, score: score + (bonus || 0)};
+  });
 }
 
 /** Each looser reading is tried only when those before it find nothing. */
-function matchesOf(typed: string): Match[] {
+function namedBy(typed: string): Match[] {
   const words = typed.split(' ');
   const by = (fit: Fit): Match[] => [
     ...byName(typed, fit),
@@ -103,20 +123,19 @@ function matchesOf(typed: string): Match[] {
   ];
 
   const spelt = [...by(asSpelt), ...byState(typed)];
-  if (spelt.length > 0) return spelt;
-  const misspelt = by(asMisspelt);
-  return misspelt.length > 0 ? misspelt : insideAddress(words);
+  return spelt.length > 0 ? spelt : by(asMisspelt);
 }
 
-/** The bundled towns, localities and airports that the text may mean, best first. */
+const foldTyped = (text: string): string =>
+  foldName(text.slice(0, TEXT_LIMITS.address)).replace(/( india| \d{6})+$/, '');
+
+/** The bundled places that the text may mean, best first. */
 export function searchPlaces(text: string, near?: Point): ListedPlace[] {
-  const typed = foldName(text.slice(0, TEXT_LIMITS.address)).replace(
-    /( india| \d{6})+$/,
-    '',
-  );
+  const typed = foldTyped(text);
   if (typed === '') return [];
 
-  const matches = matchesOf(typed);
+  const named = namedBy(typed);
+  const matches = named.length > 0 ? named : insideAddress(typed);
   for (const match of matches) {
     if (near && metresBetween(near, match.place) < NEARBY_METRES) {
       match.score += WORTH.nearby;
@@ -126,6 +145,18 @@ export function searchPlaces(text: string, near?: Point): ListedPlace[] {
   return uniqBy(matches, ({place}) => place.label)
     .slice(0, MOST_RESULTS)
     .map(({place}) => place);
+}
+
+/** What the text says before it names the place: "12 MG Road" of "12 MG Road, Poona". */
+export function wordsBefore({label}: ListedPlace, text: string): string {
+  const words = [...text.slice(0, TEXT_LIMITS.address).matchAll(/[^\s,]+/g)];
+  const name = words.find(({index}) => {
+    const rest = foldTyped(text.slice(index));
+    return (
+      rest !== '' && namedBy(rest).some(({place}) => place.label === label)
+    );
+  });
+  return text.slice(0, name?.index).replace(/[\s,]+$/, '');
 }
 
 /** Towns alone, where a suburb stands for its city. With no text, the largest. */

@@ -3,16 +3,17 @@ import {writeFileSync} from 'node:fs';
 import {sortBy, uniq, uniqBy, without} from 'es-toolkit';
 import {foldName} from '../../domain/places/spelling';
 import {readAirports} from './airports.mts';
+import {readNeighbourhoods} from './neighbourhoods.mts';
 import {readSettlements, type Entry} from './settlements.mts';
 
 /** English or an Indian script. GeoNames writes machine transliterations in lower case. */
 const TYPED_IN_INDIA = /^[A-Z][A-Za-z .]+$|^[\u0900-\u0D7F][^A-Za-z]+$/;
 
 const settlements = readSettlements();
-const airports = readAirports(settlements.filter(({town}) => !town));
+const towns = settlements.filter(({town}) => !town);
 const entries = uniqBy(
   sortBy(
-    [...settlements, ...airports],
+    [...settlements, ...readAirports(towns), ...readNeighbourhoods(towns)],
     [({population}) => -population, 'name'],
   ),
   ({name, town, state}) => `${name}, ${town ?? state}`,

@@ -19,7 +19,7 @@ test('with location denied, a town, the pin and a typed address make a place', a
 
   await page.getByLabel('Search places').fill('112.9, 77.5');
   await expect(shown(page, 'Latitude must be')).toBeVisible();
-  await page.getByLabel('Search places').fill('banglore');
+  await page.getByLabel('Search places').fill('Palace Road, bangalore');
   await phone.expectAccessible();
   await button(page, 'Bengaluru Karnataka').click();
   await page
@@ -28,7 +28,10 @@ test('with location denied, a town, the pin and a typed address make a place', a
   await page.mouse.down();
   await page.mouse.move(100, 220, {steps: 8});
   await page.mouse.up();
-  await expect(shown(page, /Bengaluru, \d+ km north/)).toBeVisible();
+  await expect(
+    shown(page, /(RT Nagar|Hebbal|Sadashivanagar), Bengaluru/),
+  ).toBeVisible();
+  await expect(page.getByLabel('Street or area')).toHaveValue('Palace Road');
 
   await page.getByLabel('Street or area').fill('Flat 4B, Palace Road');
   await button(page, 'Use this place').click();

@@ -2,7 +2,11 @@ import {areaIn, isAreaName, labelFor, parseArea} from '@domain/places/area';
 import {describePoint} from '@domain/places/describePoint';
 import {readRow, ROWS} from '@domain/places/gazetteer';
 import {nearestTown} from '@domain/places/nearestTown';
-import {searchPlaces, searchTowns} from '@domain/places/searchPlaces';
+import {
+  searchPlaces,
+  searchTowns,
+  wordsBefore,
+} from '@domain/places/searchPlaces';
 import {isCityLabel} from '@domain/places/towns';
 
 describe.each([
@@ -16,9 +20,25 @@ describe.each([
       'ಬೆಂಗಳೂರು',
       'b',
       ' BENGALURU, India',
-      'koramangala bangalore',
     ],
   ],
+  [
+    'Koramangala, Bengaluru',
+    [
+      'Koramangala',
+      'kormangala',
+      'koramangala bangalore',
+      'Koramangala 5th Block',
+      '80 Feet Road, Koramangala, Bangalore, Karnataka 560034',
+    ],
+  ],
+  ['MG Road, Bengaluru', ['MG Road, Bengaluru', 'm.g. road bangalore']],
+  ['Indiranagar, Bengaluru', ['indira nagar bengaluru']],
+  [
+    'Bandra Kurla Complex, Mumbai',
+    ['BKC', 'G Block, Bandra Kurla Complex, Mumbai'],
+  ],
+  ['New Delhi Station, Delhi', ['new delhi railway station']],
   ['Mumbai, Maharashtra', ['Bombay', 'मुंबई', 'mumbia']],
   ['Chennai, Tamil Nadu', ['Madras', 'chenai', 'சென்னை']],
   ['Visakhapatnam, Andhra Pradesh', ['Vizag']],
@@ -51,6 +71,20 @@ test('a place nearby comes first, but not before one that is named in full', () 
   expect(first('airport')).toBe('Kempegowda International Airport');
   expect(first('Mumbai')).toBe('Mumbai');
   expect(first('Che')).toBe('Chennai');
+  expect(first('Kora')).toBe('Koramangala');
+  expect(first('MG Road, Hassan')).toBe('Hassan');
+});
+
+test.each([
+  ['banglore', ''],
+  ['koramangala bangalore', ''],
+  ['Church Street, Bengaluru', 'Church Street'],
+  ['Block B,Bengaluru, Karnataka', 'Block B'],
+  ['12 MG Road, Poona 411001', '12 MG Road'],
+  ['Forum Mall Koramangala', 'Forum Mall'],
+  ['Koramangala 5th Block', 'Koramangala 5th Block'],
+])('of %j, the first result leaves %j for the address', (typed, rest) => {
+  expect(wordsBefore(searchPlaces(typed)[0], typed)).toBe(rest);
 });
 
 test('a search that found nothing names the place only if it is plainly an area', () => {
@@ -96,7 +130,8 @@ test.each([
 
 describe('the label that an offer shows', () => {
   test.each([
-    [12.935, 77.625, 'Bengaluru, 5 km south-east'],
+    [12.935, 77.625, 'Koramangala, Bengaluru'],
+    [28.643, 77.22, 'Paharganj, Delhi'],
     [13.1, 77.596, 'Yelahanka, Bengaluru'],
     [12.298, 76.639, 'Mysuru, Karnataka'],
     [26.918, 70.803, 'Jaisalmer, 10 km west'],
@@ -112,6 +147,11 @@ describe('the label that an offer shows', () => {
       expect(areaIn(labelFor(area, where), where)).toBe(area);
     },
   );
+
+  test('takes an older description of the point for nothing typed', () => {
+    const where = describePoint({lat: 12.935, lng: 77.625});
+    expect(areaIn('Bengaluru, 5 km south-east', where)).toBe('');
+  });
 
   test.each([
     'Flat 4B',

@@ -1,13 +1,12 @@
 import {useLayoutEffect, useState} from 'react';
 import {isAreaName} from '@domain/places/area';
-import type {ListedPlace} from '@domain/places/gazetteer';
+import {isLandmark, type ListedPlace} from '@domain/places/gazetteer';
 import type {AddressedPlace} from '@domain/places/place';
 import {
   FIXED_SLOTS,
   SLOT_NAMES,
   type FixedSlot,
 } from '@domain/places/savedPlaces';
-import {foldName} from '@domain/places/spelling';
 import {usePlaceList} from '@/entities/place/model/placeList';
 import {deliverPick} from '@/entities/place/model/placePicker';
 import {useRecentPlaces} from '@/entities/place/model/recentPlaces';
@@ -33,14 +32,9 @@ export interface PlaceSearch extends Found {
   fault: LocationFault | null;
 }
 
-/** "12 MG Road, Pune" is an address, as it has words before the town; "Poona" is not. */
-function isAddressIn({name, otherNames}: ListedPlace, text: string): boolean {
-  const typed = foldName(text);
-  const names = [foldName(name), ...otherNames];
-  return (
-    !names.includes(typed) && names.some(each => typed.includes(` ${each}`))
-  );
-}
+/** Words that search couldn't place go on to the pin's form, and in private when in doubt. */
+const carriedOver = (words: string): Pick<PinStart, 'label' | 'address'> =>
+  isAreaName(words) ? {label: words} : {address: words};
 
 export function usePlaceSearch({
   navigation,
@@ -62,8 +56,28 @@ export function usePlaceSearch({
     }
   }
 
+  const found = findPlaces(
+    text,
+    {saved: slot ? [] : saved, recent},
+    list,
+    known,
+  );
+  const typedBefore = (place: ListedPlace): string =>
+    list?.wordsBefore(place, text) ?? '';
+
+  function pinIn(place: ListedPlace): void {
+    const words = typedBefore(place);
+    pinAt({
+      lat: place.lat,
+      lng: place.lng,
+      ...(place.kind === 'town'
+        ? {...carriedOver(words), zoom: 'city'}
+        : {label: isLandmark(place) ? place.label : '', address: words}),
+    });
+  }
+
   return {
-    ...findPlaces(text, {saved: slot ? [] : saved, recent}, list, known),
+    ...found,
     text,
     search,
     fault,
@@ -83,19 +97,21 @@ export function usePlaceSearch({
       closePicker(navigation);
     },
     pinAt,
-    pinIn: place =>
-      pinAt({
-        lat: place.lat,
-        lng: place.lng,
-        label: place.kind === 'airport' ? place.label : undefined,
-        address: isAddressIn(place, text) ? text : '',
-        zoom: place.kind === 'town' ? 'city' : 'street',
-      }),
+    pinIn,
     pinHere: async () => pinAt(await locate()),
     async pinNearby() {
-      const point = known ?? (await locate());
-      const words = isAreaName(text) ? {label: text} : {address: text};
-      pinAt(point && {lat: point.lat, lng: point.lng, ...words, zoom: 'city'});
+      const [best] = found.listed;
+      const endsInBest = best && !['', text].includes(typedBefore(best));
+      if (endsInBest) return pinIn(best);
+      const point = known ?? (await locate()) ?? best;
+      if (point) {
+        pinAt({
+          lat: point.lat,
+          lng: point.lng,
+          ...carriedOver(text),
+          zoom: 'city',
+        });
+      }
     },
   };
 }

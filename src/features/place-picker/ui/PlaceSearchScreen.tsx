@@ -20,7 +20,7 @@ export function PlaceSearchScreen(
   const withoutLocation = (
     <LocationNotice
       fault={picker.fault}
-      instead="Search for your town instead, then move the pin and type the address."
+      instead="Search with your area or town instead, then move the pin."
     />
   );
 
@@ -29,7 +29,7 @@ export function PlaceSearchScreen(
       <View className="border-b border-line bg-card px-4 py-3">
         <SearchBox
           label="Search places"
-          placeholder="Town, address or map link"
+          placeholder="Area, town or map link"
           onSearch={picker.search}
         />
       </View>
@@ -77,7 +77,7 @@ export function PlaceSearchScreen(
             <Row
               icon="map-outline"
               title="Pin this address on the map"
-              subtitle="Search knows towns and airports, not streets."
+              subtitle="For a street or building that isn’t listed"
               onPress={picker.pinNearby}
             />
           </Card>

@@ -14,6 +14,7 @@ const ICONS: Record<ListedPlace['kind'], IconName> = {
   town: 'city-variant-outline',
   locality: 'map-marker-outline',
   airport: 'airplane',
+  station: 'train',
 };
 
 const CLEAR = {label: 'Clear', onPress: forgetRecentPlaces};
@@ -70,7 +71,7 @@ export function SearchResults({
         </Section>
       )}
       {listed.length > 0 && (
-        <Section title="Towns and airports">
+        <Section title="Places">
           <Card variant="rows">
             {/* Keyed by rank, so that a key press rewrites these rows and makes no new ones. */}
             {listed.map((place, rank) => (
