@@ -1,12 +1,12 @@
-import {cp, mkdir, mkdtemp, rm, symlink, writeFile} from 'node:fs/promises';
+import {cp, mkdir, rm, symlink, writeFile} from 'node:fs/promises';
 import {isBuiltin} from 'node:module';
-import {tmpdir} from 'node:os';
 import {dirname, join, resolve} from 'node:path';
 import {uniq} from 'es-toolkit';
 import {build} from 'esbuild';
 import project from '../package.json';
 import {run} from './run';
 import {refuseTooling} from './shipped';
+import {inTempFolder} from './tempFolder';
 
 const FOLDER = 'build/functions';
 
@@ -26,9 +26,8 @@ function versionOf(name: string): string {
 }
 
 /** Loads a copy in an empty folder that holds only those packages. */
-async function countFunctionsAlone(packages: string[]): Promise<number> {
-  const cwd = await mkdtemp(join(tmpdir(), 'chowk-functions-'));
-  try {
+const countFunctionsAlone = (packages: string[]): Promise<number> =>
+  inTempFolder(async cwd => {
     await cp(FOLDER, cwd, {recursive: true});
     for (const name of packages) {
       const link = join(cwd, 'node_modules', name);
@@ -36,11 +35,8 @@ async function countFunctionsAlone(packages: string[]): Promise<number> {
       await symlink(resolve('node_modules', name), link, 'junction');
     }
     const count = "String(Object.keys(require('./')).length)";
-    return Number(await run(process.execPath, ['--print', count], cwd));
-  } finally {
-    await rm(cwd, {recursive: true});
-  }
-}
+    return Number(await run(process.execPath, ['--print', count], {cwd}));
+  });
 
 /** Makes the folder that Firebase deploys. */
 export async function bundleFunctions(): Promise<void> {

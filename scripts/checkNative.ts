@@ -1,6 +1,7 @@
 import {existsSync, readdirSync} from 'node:fs';
 import {dependencies} from '../package.json';
 import {run} from './run';
+import {inTempFolder} from './tempFolder';
 
 interface Autolinking {
   dependencies: Record<string, {platforms: {android: unknown; ios: unknown}}>;
@@ -22,11 +23,14 @@ export async function checkNative(): Promise<void> {
     throw new Error(`Autolinking misses ${unlinked.join(', ')}.`);
   }
 
-  await run('react-native', [
-    'codegen',
-    '--platform=all',
-    '--outputPath=build/codegen',
-  ]);
+  // Codegen leaves a temporary folder behind for each library and platform.
+  await inTempFolder(temp =>
+    run(
+      'react-native',
+      ['codegen', '--platform=all', '--outputPath=build/codegen'],
+      {env: {...process.env, TMPDIR: temp, TEMP: temp}},
+    ),
+  );
   console.log(
     `${libraries.length} native libraries autolink and pass codegen.`,
   );
