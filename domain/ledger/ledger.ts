@@ -41,7 +41,7 @@ export interface Payout {
  * A customer owes a `fee`, a provider owes the `cash` they hold beyond their
  * share, and the platform owes `compensation`.
  */
-export type DueKind = 'fee' | 'cash' | 'compensation';
+type DueKind = 'fee' | 'cash' | 'compensation';
 
 /** Its id is `<orderId>:<kind>`, and for compensation `:<userId>` after that. */
 export interface Due {

@@ -15,12 +15,12 @@ export interface Availability extends Slot {
 }
 
 const WEEK = 7 * DAY;
-const A_SUNDAY = '1970-01-04';
+export const A_SUNDAY = '1970-01-04';
 
 const wrap = (value: number, period: number): number =>
   ((value % period) + period) % period;
 
-function lengthOf({start, end}: Slot): number {
+export function lengthOf({start, end}: Omit<Slot, 'weekday'>): number {
   return (
     wrap(instantOf(A_SUNDAY, end) - instantOf(A_SUNDAY, start), DAY) || DAY
   );

@@ -1,35 +1,31 @@
 import {range} from 'es-toolkit';
-import {formatTime, instantOf, type ClockTime} from '../time';
-import type {Slot} from './hours';
-
-const DAY_NAMES = [
-  'Sunday',
-  'Monday',
-  'Tuesday',
-  'Wednesday',
-  'Thursday',
-  'Friday',
-  'Saturday',
-];
+import {
+  addDays,
+  clockTimeOf,
+  formatDay,
+  formatTime,
+  instantOf,
+  MINUTE,
+  type ClockTime,
+} from '../time';
+import {A_SUNDAY, lengthOf, type Slot} from './hours';
 
 /** In the order that a working week is shown. */
 export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 0];
 export const weekdayName = (weekday: number): string =>
-  DAY_NAMES[weekday] ?? '';
+  formatDay(addDays(A_SUNDAY, weekday), 'dddd');
 
 const IN_DAY = 24 * 60;
 const IN_WEEK = 7 * IN_DAY;
 
 const minutesOf = (time: ClockTime): number =>
-  Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
+  (instantOf(A_SUNDAY, time) - instantOf(A_SUNDAY)) / MINUTE;
 
 const timeOf = (minute: number): ClockTime =>
-  [Math.floor(minute / 60) % 24, minute % 60]
-    .map(part => String(part).padStart(2, '0'))
-    .join(':');
+  clockTimeOf(instantOf(A_SUNDAY) + minute * MINUTE);
 
-export const slotMinutes = ({start, end}: Omit<Slot, 'weekday'>): number =>
-  (minutesOf(end) - minutesOf(start) + IN_DAY) % IN_DAY || IN_DAY;
+export const slotMinutes = (slot: Omit<Slot, 'weekday'>): number =>
+  lengthOf(slot) / MINUTE;
 
 /** A slot holds a day at most, so a longer stretch is cut at midnight. */
 function slotsBetween(from: number, to: number): Slot[] {
@@ -68,7 +64,7 @@ export function mergeSlots(slots: readonly Slot[]): Slot[] {
 /** "9:00 am – 5:00 pm", "10:00 pm – 6:00 am next day" or "All day". */
 export function formatSlot({start, end}: Omit<Slot, 'weekday'>): string {
   const spoken = (time: ClockTime): string =>
-    formatTime(instantOf('2000-01-01', time));
+    formatTime(instantOf(A_SUNDAY, time));
   if (end === '00:00') {
     return start === end ? 'All day' : `${spoken(start)} – midnight`;
   }
