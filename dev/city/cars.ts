@@ -2,6 +2,7 @@ import {nearestTown} from '@domain/places/nearestTown';
 import {BENGALURU} from './bengaluru';
 import type {Listing} from './errands';
 
+// A table reads best with a car to a line.
 // prettier-ignore
 const CARS = [
   ['Maruti Suzuki', 'Swift', 2023, 'compact', 5, 'manual', 'petrol', 1500, '#C8202F', 'Indiranagar'],

@@ -1,11 +1,8 @@
 import {randomUUID} from 'node:crypto';
 import type {Booking} from '@domain/contract/booking';
 import type {Input} from '@domain/contract/callables';
-import {TIMES} from '@domain/limits';
 import {needsPhoto, needsPin, type JobStep} from '@domain/orders/jobSteps';
 import type {Order, PayMethod} from '@domain/orders/order';
-import type {LocationPing} from '@domain/orders/ping';
-import type {Point} from '@domain/places/geo';
 import {read} from '../functions/localServer';
 import {upload, type Call, type Person} from './people';
 import {carPictures} from './pictures/car';
@@ -54,22 +51,6 @@ export async function takeStep(
     : null;
   await provider.call('advanceJob', {orderId, step, at, photoKey});
 }
-
-export const pingOf = (
-  order: Order,
-  {lat, lng, heading = 0}: Point & {heading?: number},
-  at = Date.now(),
-): LocationPing => ({
-  id: `${order.id}_${at}`,
-  orderId: order.id,
-  providerId: order.providerId ?? '',
-  customerId: order.customerId,
-  lat,
-  lng,
-  heading,
-  at,
-  purgeAt: at + TIMES.keepPings,
-});
 
 export type Listing = Omit<
   Input<'saveCar'>,

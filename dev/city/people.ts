@@ -9,8 +9,9 @@ import {answer} from '../../functions/src/answer';
 import {TRIGGERS} from '../../functions/src/triggers';
 import {decide} from '../desk/operator';
 import {localServer} from '../functions/localServer';
-import {idCard} from './pictures/things';
 import {toDataUrl} from './pictures/jpeg';
+import {idCard} from './pictures/things';
+import {signIn} from './signIn';
 
 /** Calls the server. Fields that have a default may be left out. */
 export type Call = <Name extends CallableName>(
@@ -43,19 +44,9 @@ function personOf(known: Identity & {uid: string}, clock = Date.now): Person {
   };
 }
 
-export const codeIn = (sms: string): string => sms.match(/\d{6}/)?.[0] ?? '';
-
 async function signUp(identity: Identity, at = Date.now()): Promise<Person> {
   const {name, phone, role} = identity;
-  let code = '';
-  const send = async (_to: string, text: string): Promise<void> => {
-    code = codeIn(text);
-  };
-  const server = {...localServer, clock: () => at, sms: {send}};
-  const stranger = {uid: '', address: phone};
-  await answer(server, 'requestCode', stranger, {phone});
-  await answer(server, 'verifyCode', stranger, {phone, code});
-  const {uid} = await server.auth.getUserByPhoneNumber(phone);
+  const uid = await signIn({...localServer, clock: () => at}, phone);
   const person = personOf({...identity, uid});
   await person.call('setUpProfile', {name, roles: [role]});
   return person;

@@ -1,11 +1,12 @@
 import {delay, noop} from 'es-toolkit';
 import {TIMES} from '@domain/limits';
 import type {Order} from '@domain/orders/order';
+import {pingOf} from '@domain/orders/ping';
 import {metresBetween, type Point} from '@domain/places/geo';
 import type {WorkerKind} from '@domain/providers/provider';
 import {SECOND} from '@domain/time';
 import {hasReached, towards} from './driving';
-import {orderOf, pingOf, takeStep} from './errands';
+import {orderOf, takeStep} from './errands';
 import type {HeadlessPhone} from './headlessPhone';
 import type {Identity} from './people';
 
@@ -89,11 +90,11 @@ export class SimulatedProvider {
 
   private async drive(order: Order, stop: Point, pings: number): Promise<void> {
     const stride = metresBetween(this.position, stop) / pings;
-    await this.phone.ping(pingOf(order, this.position));
+    await this.phone.ping(pingOf(order, this.position, Date.now()));
     while (!hasReached(this.position, stop)) {
       await delay(TIMES.ping);
       this.position = towards(this.position, stop, stride);
-      await this.phone.ping(pingOf(order, this.position));
+      await this.phone.ping(pingOf(order, this.position, Date.now()));
     }
   }
 

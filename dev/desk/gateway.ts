@@ -1,20 +1,33 @@
 import {delay} from 'es-toolkit';
 import type {Paise} from '@domain/money';
 import {SECOND} from '@domain/time';
+import {createLedger, LostReply, paymentIdOf, type Mood} from './ledger';
 import type {Charge, GatewayOutcome, GatewayPlan} from './types';
+
+const MOODS: Record<GatewayPlan['call'], Record<GatewayOutcome, Mood>> = {
+  charge: {succeed: 'work', fail: 'decline', timeout: 'lose reply'},
+  refund: {succeed: 'work', fail: 'down', timeout: 'lose reply'},
+};
 
 /** Longer than the server waits for an answer. */
 const SILENCE = 10 * SECOND;
 
-async function loseTheAnswer(): Promise<never> {
-  await delay(SILENCE);
-  throw new Error('The gateway timed out.');
+async function failSlowlyIfLost(error: unknown): Promise<never> {
+  await delay(error instanceof LostReply ? SILENCE : 0);
+  throw error;
 }
 
-/** A payment gateway that keeps its own books, and fails when it is told to. */
+/** The gateway of `npm run dev`, which fails when the panel or a test plans it. */
 export class LocalGateway {
-  private readonly charges = new Map<string, Charge>();
   private readonly plans = new Map<string, GatewayOutcome[]>();
+  /** By the charge's id. */
+  private readonly customers = new Map<string, string>();
+  private readonly ledger = createLedger((call, id) => {
+    const planned = [id, this.customers.get(id), 'anyone']
+      .map(subject => this.plans.get(`${call} ${subject}`))
+      .find(outcomes => outcomes?.length);
+    return MOODS[call][planned?.shift() ?? 'succeed'];
+  });
 
   plan({call, subject, outcomes}: GatewayPlan): void {
     this.plans.set(`${call} ${subject}`, outcomes);
@@ -25,7 +38,12 @@ export class LocalGateway {
   }
 
   books(): Charge[] {
-    return [...this.charges.values()];
+    return [...this.ledger.books].map(([id, entry]) => ({
+      ...entry,
+      id,
+      paymentId: paymentIdOf(id),
+      customerId: this.customers.get(id) ?? '',
+    }));
   }
 
   async charge(
@@ -33,45 +51,12 @@ export class LocalGateway {
     amount: Paise,
     customerId: string,
   ): Promise<string | null> {
-    const outcome = this.takeOutcome('charge', {id, customerId});
-    if (outcome !== 'fail' && !this.charges.has(id)) {
-      const paymentId = `pay_${this.charges.size + 1}`;
-      this.charges.set(id, {
-        id,
-        paymentId,
-        customerId,
-        amount,
-        refunded: false,
-      });
-    }
-    if (outcome === 'timeout') {
-      await loseTheAnswer();
-    }
-    return this.charges.get(id)?.paymentId ?? null;
+    this.customers.set(id, customerId);
+    const result = await this.ledger.charge(id, amount).catch(failSlowlyIfLost);
+    return result.status === 'paid' ? result.paymentId : null;
   }
 
-  async refund(paymentId: string): Promise<void> {
-    const charge = this.books().find(each => each.paymentId === paymentId);
-    if (!charge) {
-      throw new Error(`The gateway knows no payment ${paymentId}.`);
-    }
-    const outcome = this.takeOutcome('refund', charge);
-    if (outcome === 'fail') {
-      throw new Error('The refund failed.');
-    }
-    charge.refunded = true;
-    if (outcome === 'timeout') {
-      await loseTheAnswer();
-    }
-  }
-
-  private takeOutcome(
-    call: GatewayPlan['call'],
-    {id, customerId}: Pick<Charge, 'id' | 'customerId'>,
-  ): GatewayOutcome {
-    const planned = [id, customerId, 'anyone']
-      .map(subject => this.plans.get(`${call} ${subject}`))
-      .find(outcomes => outcomes?.length);
-    return planned?.shift() ?? 'succeed';
+  refund(paymentId: string): Promise<void> {
+    return this.ledger.refund(paymentId).catch(failSlowlyIfLost);
   }
 }

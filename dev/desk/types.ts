@@ -11,8 +11,7 @@ export interface Sms {
 }
 
 /** With `timeout` the gateway does what was asked, and its answer is lost. */
-export const GATEWAY_OUTCOMES = ['succeed', 'fail', 'timeout'] as const;
-export type GatewayOutcome = (typeof GATEWAY_OUTCOMES)[number];
+export type GatewayOutcome = 'succeed' | 'fail' | 'timeout';
 
 /** How the next calls end, in turn. Those after them succeed. */
 export interface GatewayPlan {
@@ -32,8 +31,7 @@ export interface Charge {
 }
 
 /** With `silent` nothing gets through, and the phone still believes it is connected. */
-export const NETWORK_MODES = ['on', 'slow', 'silent', 'off'] as const;
-export type NetworkMode = (typeof NETWORK_MODES)[number];
+export type NetworkMode = 'on' | 'slow' | 'silent' | 'off';
 
 /** The ports through which one phone reaches the emulators. */
 export interface LinkPorts {

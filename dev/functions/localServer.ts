@@ -2,8 +2,8 @@ import {initializeApp} from 'firebase-admin/app';
 import {getAuth} from 'firebase-admin/auth';
 import {getFirestore} from 'firebase-admin/firestore';
 import type {CollectionName, Collections} from '@domain/records/collections';
-import {fromStored} from '@domain/records/stored';
 import type {Server} from '../../functions/src/core/server';
+import {Work} from '../../functions/src/core/work';
 import {EMULATOR_ENV, PROJECT_ID} from '../emulators/addresses';
 import {localVendors, SIGN_IN_SECRET} from './vendors';
 
@@ -19,22 +19,13 @@ export const localServer: Server = {
   secret: () => SIGN_IN_SECRET,
 };
 
-export async function read<Name extends CollectionName>(
-  name: Name,
-  id: string,
-): Promise<Collections[Name] | null> {
-  const snapshot = await localServer.db.collection(name).doc(id).get();
-  return snapshot.exists ? (fromStored(snapshot) as Collections[Name]) : null;
-}
+/** More documents than any collection on the emulators holds. */
+const ALL = 1_000_000;
 
-/** The documents whose fields equal the given ones. */
-export async function find<Name extends CollectionName>(
+export const read: Work['read'] = (name, id) =>
+  new Work(localServer).read(name, id);
+
+export const find = <Name extends CollectionName>(
   name: Name,
-  fields: Partial<Collections[Name]> = {},
-): Promise<Collections[Name][]> {
-  const query = Object.entries(fields).reduce<FirebaseFirestore.Query>(
-    (narrowed, [field, value]) => narrowed.where(field, '==', value),
-    localServer.db.collection(name),
-  );
-  return (await query.get()).docs.map(fromStored) as Collections[Name][];
-}
+  equal: Partial<Collections[Name]> = {},
+): Promise<Collections[Name][]> => new Work(localServer).find(name, equal, ALL);

@@ -1,5 +1,7 @@
+import {TIMES} from '../limits';
 import type {Point} from '../places/geo';
 import type {Instant} from '../time';
+import type {Order} from './order';
 
 /** Its id is `<orderId>_<at>`, so sending it twice stores it once. */
 export interface LocationPing extends Point {
@@ -13,3 +15,19 @@ export interface LocationPing extends Point {
   /** Exactly `at` plus `TIMES.keepPings`. */
   purgeAt: Instant;
 }
+
+export const pingOf = (
+  job: Pick<Order, 'id' | 'customerId' | 'providerId'>,
+  {lat, lng, heading = 0}: Point & {heading?: number},
+  at: Instant,
+): LocationPing => ({
+  id: `${job.id}_${at}`,
+  orderId: job.id,
+  providerId: job.providerId ?? '',
+  customerId: job.customerId,
+  lat,
+  lng,
+  heading,
+  at,
+  purgeAt: at + TIMES.keepPings,
+});

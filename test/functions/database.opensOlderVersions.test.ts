@@ -99,7 +99,7 @@ describe.each(VERSIONS)('the database that %s saved', version => {
       const {now, gatewayBooks} = saved(version, 'scene');
       await restore(world.db, saved(version, 'database'));
       world.now = now;
-      world.gateway.books = new Map(gatewayBooks);
+      gatewayBooks.forEach(entry => world.gateway.books.set(...entry));
       const held = world.gateway.held();
       const before = await world.list('orders');
       const active = before.filter(({open}) => open);

@@ -157,9 +157,11 @@ export async function playDay(options) {
   }
   await day.world.close();
   const {commits, drains, notes, faults} = day;
+  const {books, chargedAt} = day.world.server.payments;
   return {
     database,
-    books: day.world.server.payments.books,
+    books,
+    chargedAt,
     commits,
     drains,
     notes,

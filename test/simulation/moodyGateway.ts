@@ -1,42 +1,41 @@
-const MINUTE = 60_000;
+import {MINUTE} from '@domain/time';
+import {createLedger} from '../../dev/desk/ledger';
 
-/** Keeps the gateway's contract, and its own books, while failing in each way that the contract allows. */
+/** Fails, by the dice, in each way that the gateway's contract allows. */
 export function createMoodyGateway({world, strikes, dice}) {
-  const books = new Map();
-  const silence = () => new Error('The gateway did not answer.');
+  /** When each charge goes through, which may be long after it was asked for. */
+  const chargedAt = new Map();
+
+  function charge(id) {
+    if (strikes('gateway is down', 0.05)) {
+      return 'down';
+    }
+    if (!chargedAt.has(id)) {
+      if (strikes('gateway declines', 0.1)) {
+        return 'decline';
+      }
+      const late = strikes('gateway succeeds late', 0.06)
+        ? dice.between(0.2, 45) * MINUTE
+        : 0;
+      chargedAt.set(id, world.now + late);
+    }
+    return chargedAt.get(id) > world.now ||
+      strikes('gateway hangs after charging', 0.05)
+      ? 'lose reply'
+      : 'work';
+  }
+
+  function refund() {
+    if (strikes('gateway fails a refund', 0.25)) {
+      return 'down';
+    }
+    return strikes('gateway hangs after refunding', 0.1)
+      ? 'lose reply'
+      : 'work';
+  }
+
   return {
-    books,
-
-    async charge(id, amount) {
-      if (strikes('gateway is down', 0.05)) {
-        throw silence();
-      }
-      if (!books.has(id)) {
-        if (strikes('gateway declines', 0.1)) {
-          return {status: 'declined'};
-        }
-        const late = strikes('gateway succeeds late', 0.06)
-          ? dice.between(0.2, 45) * MINUTE
-          : 0;
-        books.set(id, {amount, chargedAt: world.now + late, refunded: false});
-      }
-      if (
-        books.get(id).chargedAt > world.now ||
-        strikes('gateway hangs after charging', 0.05)
-      ) {
-        throw silence();
-      }
-      return {status: 'paid', paymentId: id};
-    },
-
-    async refund(id) {
-      if (strikes('gateway fails a refund', 0.25)) {
-        throw silence();
-      }
-      books.get(id).refunded = true;
-      if (strikes('gateway hangs after refunding', 0.1)) {
-        throw silence();
-      }
-    },
+    chargedAt,
+    ...createLedger((call, id) => (call === 'charge' ? charge(id) : refund())),
   };
 }

@@ -1,7 +1,9 @@
 import {randomUUID} from 'node:crypto';
 import sharp from 'sharp';
-import {TIMES} from '@domain/limits';
+import {pingOf} from '@domain/orders/ping';
 import {toStored} from '@domain/records/stored';
+import {offset} from '../../dev/city/driving';
+import {signIn} from '../../dev/city/signIn';
 import type {World} from './world';
 
 export const CENTRE = {
@@ -14,8 +16,8 @@ export const CENTRE = {
 
 export const north = (metres: number, label = 'Up the road') => ({
   ...CENTRE,
+  ...offset(CENTRE, metres),
   label,
-  lat: CENTRE.lat + metres / 111_195,
 });
 
 export const asDataUrl = (jpeg: Buffer) =>
@@ -30,9 +32,7 @@ let people = 0;
 export async function customer(world: World, name = 'Asha Rao') {
   const serial = ++people;
   const phone = `+9198${String(serial).padStart(8, '0')}`;
-  await world.call('', 'requestCode', {phone}, `address ${serial}`);
-  await world.call('', 'verifyCode', {phone, code: world.codeSentTo(phone)});
-  const {uid} = await world.server.auth.getUserByPhoneNumber(phone);
+  const uid = await signIn(world.server, phone);
   const call = (callable, input = {}) => world.call(uid, callable, input);
   await call('setUpProfile', {name, roles: ['customer']});
   return {
@@ -108,21 +108,11 @@ export async function worker(
     report: (point = at) => person.call('reportPosition', {...point, kind}),
     step: (orderId, step, more = {}) =>
       person.call('advanceJob', {orderId, step, at: world.now, ...more}),
-    async ping(orderId, {lat, lng} = CENTRE) {
-      const {customerId} = await world.read(`orders/${orderId}`);
-      const ping = {
-        orderId,
-        customerId,
-        providerId: person.uid,
-        lat,
-        lng,
-        heading: 0,
-        at: world.now,
-        purgeAt: world.now + TIMES.keepPings,
-      };
-      await world.db
-        .doc(`locationPings/${orderId}_${world.now}`)
-        .set(toStored(ping));
+    async ping(orderId, point = CENTRE) {
+      const order = await world.read(`orders/${orderId}`);
+      const job = {...order, providerId: person.uid};
+      const {id, ...ping} = pingOf(job, point, world.now);
+      await world.db.doc(`locationPings/${id}`).set(toStored(ping));
     },
   };
 }

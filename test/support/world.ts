@@ -4,18 +4,19 @@ import {getAuth} from 'firebase-admin/auth';
 import {getFirestore} from 'firebase-admin/firestore';
 import {fromStored, toStored} from '@domain/records/stored';
 import {instantOf} from '@domain/time';
+import {codeIn} from '../../dev/city/signIn';
 import {answer} from '../../functions/src/answer';
 import {drainDeadlines} from '../../functions/src/deadlines';
 import {TRIGGERS} from '../../functions/src/triggers';
+import {createGateway} from './gateway';
 import {needingIndexes} from './indexes';
-import {createLedgerGateway} from './ledgerGateway';
 
 /** The real server on an empty project of the emulators, with a clock that stands still until told. */
 export function createWorld(now = instantOf('2027-05-20', '10:00')) {
   const projectId = `demo-${randomUUID().slice(0, 18)}`;
   const app = initializeApp({projectId}, projectId);
   const db = getFirestore(app);
-  const gateway = createLedgerGateway();
+  const gateway = createGateway();
   const texts = new Map<string, string>();
 
   const world = {
@@ -32,7 +33,7 @@ export function createWorld(now = instantOf('2027-05-20', '10:00')) {
       secret: () => 'a secret for tests',
     },
 
-    codeSentTo: phone => texts.get(phone)!.match(/\d{6}/)![0],
+    codeSentTo: phone => codeIn(texts.get(phone)!),
 
     call: async (uid, name, input = {}, address = '203.0.113.1') =>
       (await answer(world.server, name, {uid, address}, input)).reply,

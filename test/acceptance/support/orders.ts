@@ -1,10 +1,11 @@
 import type {Booking} from '@domain/contract/booking';
 import {STEP_RESULTS} from '@domain/orders/jobSteps';
 import type {PayMethod} from '@domain/orders/order';
+import {pingOf} from '@domain/orders/ping';
 import type {Point} from '@domain/places/geo';
 import type {WorkerKind} from '@domain/providers/provider';
 import {toStored} from '@domain/records/stored';
-import {book, orderOf, pingOf, takeStep} from '../../../dev/city/errands';
+import {book, orderOf, takeStep} from '../../../dev/city/errands';
 import type {Person} from '../../../dev/city/people';
 import {localServer} from '../../../dev/functions/localServer';
 import type {Area} from './area';
@@ -69,7 +70,7 @@ export function ordersOf({pickup, dropoff}: Area) {
     return orderId;
   }
 
-  async function ping(orderId: string, position: Point, at?: number) {
+  async function ping(orderId: string, position: Point, at = Date.now()) {
     const {id, ...fields} = pingOf(await orderOf(orderId), position, at);
     await localServer.db.doc(`locationPings/${id}`).set(toStored(fields));
   }

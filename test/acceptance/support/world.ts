@@ -1,5 +1,6 @@
 import {expect} from '@playwright/test';
-import {codeIn, type Person} from '../../../dev/city/people';
+import type {Person} from '../../../dev/city/people';
+import {codeIn} from '../../../dev/city/signIn';
 import {askDesk} from '../../../dev/desk/client';
 import {decide} from '../../../dev/desk/operator';
 import type {GatewayOutcome, GatewayPlan} from '../../../dev/desk/types';

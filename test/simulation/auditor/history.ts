@@ -23,7 +23,7 @@ const NEXT = {
   },
 };
 
-function* step(before, order, at, books) {
+function* step(before, order, at, chargedAt) {
   const {id, status, service, offer} = order;
   const from = before?.status ?? 'new';
   const allowed = NEXT[service === 'rental' ? 'rental' : 'trip'][from] ?? [];
@@ -38,7 +38,7 @@ function* step(before, order, at, books) {
     const paid =
       order.payMethod === 'cash'
         ? ['taxi', 'outstation'].includes(service)
-        : books.get(id)?.chargedAt <= at;
+        : chargedAt.get(id) <= at;
     yield [5, id, 'a searching order is paid for', paid, true];
     yield [
       5,
@@ -130,7 +130,7 @@ function* deadlines(copy, drainedAt) {
   }
 }
 
-export function* history({commits, drains, books}) {
+export function* history({commits, drains, chargedAt}) {
   const copy = createCopy();
   const live = new Map();
   const unchecked = [...drains];
@@ -147,7 +147,7 @@ export function* history({commits, drains, books}) {
       });
       if (name === 'orders') {
         const order = copy.get(name, id);
-        yield* step(before, order, at, books);
+        yield* step(before, order, at, chargedAt);
         live[order.status in NEXT.trip ? 'set' : 'delete'](id, order);
       }
     }
