@@ -1,6 +1,6 @@
 import {chunk, clamp} from 'es-toolkit';
 import {useState, type ReactNode} from 'react';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import {
   addDays,
   dayOf,
@@ -17,6 +17,13 @@ import {IconButton} from './IconButton';
 import {Text} from './Text';
 
 const monthOf = (day: Day): Day => formatDay(day, 'YYYY-MM-01');
+
+/** Seven days of 48 points, inside a card's border and a page's margins. */
+const ROOMY_WIDTH = 7 * 48 + 2 * (1 + 16);
+
+/** On a narrow phone, the days need the margins too. */
+export const useEdgeToEdgeCalendar = (): boolean =>
+  useWindowDimensions().width < ROOMY_WIDTH;
 
 interface Props {
   min?: Day;
@@ -37,6 +44,7 @@ export function Calendar({
   unavailable = [],
   onPick,
 }: Props): ReactNode {
+  const edgeToEdge = useEdgeToEdgeCalendar();
   const today = dayOf(serverNow());
   const [month, setMonth] = useState(() => {
     const wanted = instantOf(range?.start ?? selected[0] ?? today);
@@ -49,7 +57,7 @@ export function Calendar({
     !!range?.end && range.start <= day && day <= range.end;
 
   return (
-    <View>
+    <View className={edgeToEdge ? '-mx-4' : ''}>
       <View className="flex-row items-center">
         <IconButton
           icon="chevron-left"

@@ -21,8 +21,9 @@ export function findFlaws(): string[] {
     const name = control.ariaLabel ?? control.innerText;
     const {width, height} = control.getBoundingClientRect();
     // Seven days of 48 don't fit across the narrowest phone.
-    const leastWidth =
-      /^\w+day, \d/.test(name) && innerWidth < 7 * TARGET ? 38 : TARGET;
+    const leastWidth = /^\w+day, \d/.test(name)
+      ? Math.min(TARGET, Math.floor(innerWidth / 7))
+      : TARGET;
     if (control.matches('div') && !ROLES.includes(control.role ?? '')) {
       flaws.push(`No role: ${name}`);
     }

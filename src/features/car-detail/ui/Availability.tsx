@@ -4,7 +4,7 @@ import {rentableDays, takenDates} from '@domain/rentals/period';
 import type {WantedPeriod} from '@/entities/car/model/wantedPeriod';
 import {serverNow} from '@/shared/clock/serverClock';
 import {Calendar} from '@/shared/ui/Calendar';
-import {Card} from '@/shared/ui/Card';
+import {CalendarCard} from '@/shared/ui/CalendarCard';
 import {Section} from '@/shared/ui/Section';
 import {Text} from '@/shared/ui/Text';
 import {useTappedDates} from '../model/useTappedDates';
@@ -19,7 +19,7 @@ export function Availability({
     : 'Now tap the return date.';
   return (
     <Section title="Availability">
-      <Card className="gap-1 px-2 pt-1">
+      <CalendarCard>
         <Calendar
           // New dates turn it to their month.
           key={wanted.period.scheduledAt}
@@ -30,10 +30,10 @@ export function Availability({
         <Text
           variant="caption"
           tone={note === wanted.problem ? 'danger' : 'muted'}
-          className="px-2 text-center">
+          className="px-4 pb-2 text-center">
           {note}
         </Text>
-      </Card>
+      </CalendarCard>
     </Section>
   );
 }

@@ -7,7 +7,7 @@ import {counted} from '@domain/words';
 import {serverNow} from '@/shared/clock/serverClock';
 import {Button} from '@/shared/ui/Button';
 import {Calendar} from '@/shared/ui/Calendar';
-import {Card} from '@/shared/ui/Card';
+import {CalendarCard} from '@/shared/ui/CalendarCard';
 import {Divider} from '@/shared/ui/Divider';
 import {Field} from '@/shared/ui/Field';
 import {Text} from '@/shared/ui/Text';
@@ -28,7 +28,7 @@ export function BlockedDates({control, rented}: Props): ReactNode {
   const blocked = difference(value, rented).filter(day => day >= bounds.min);
   return (
     <Field {...field} hideLabel hint={rented.length > 0 ? RENTED_HINT : HINT}>
-      <Card className="gap-1 px-2 py-1">
+      <CalendarCard>
         <Calendar
           {...bounds}
           selected={blocked}
@@ -36,7 +36,7 @@ export function BlockedDates({control, rented}: Props): ReactNode {
           onPick={day => onChange(xor(blocked, [day]).sort())}
         />
         <Divider />
-        <View className="flex-row items-center pl-2">
+        <View className="flex-row items-center pl-4 pr-2">
           <Text variant="label" className="flex-1">
             {counted(blocked.length, 'date')} blocked
           </Text>
@@ -47,7 +47,7 @@ export function BlockedDates({control, rented}: Props): ReactNode {
             onPress={() => onChange([])}
           />
         </View>
-      </Card>
+      </CalendarCard>
     </Field>
   );
 }
