@@ -1,5 +1,6 @@
 import {accepted, refused, type Parsed} from '../input/parsed';
 import {tidyFigures, tidyText} from '../input/text';
+import {TEXT_LIMITS} from '../limits';
 import type {Whereabouts} from './describePoint';
 
 /** Leaves room in a label for the longest town's name. */
@@ -31,16 +32,21 @@ const AREA_NAME =
 export const isAreaName = (text: string): boolean =>
   AREA_NAME.test(tidyText(text)) && parseArea(text).ok;
 
-/** "MG Road, Bengaluru", or the point's own description when no area was typed. */
-export function labelFor(area: string, {label, town}: Whereabouts): string {
-  if (area === '') return label;
-  return area.toLowerCase().endsWith(town.toLowerCase())
-    ? area
-    : `${area}, ${town}`;
+/** "5th Cross, Ulsoor, Bengaluru", or the point's own description when no area was typed. */
+export function labelFor(area: string, where: Whereabouts): string {
+  if (area === '') return where.label;
+  const typed = area.toLowerCase();
+  if (typed.endsWith(where.town.toLowerCase())) return area;
+  const inFull = `${area}, ${where.label}`;
+  const lacksLocality =
+    where.locality && !typed.includes(where.locality.toLowerCase());
+  return lacksLocality && inFull.length <= TEXT_LIMITS.label
+    ? inFull
+    : `${area}, ${where.town}`;
 }
 
 /** What was typed to make this label. Nothing was, if it begins with the town. */
 export const areaIn = (label: string, where: Whereabouts): string =>
   label === where.label || label.startsWith(`${where.town}, `)
     ? ''
-    : label.replace(`, ${where.town}`, '');
+    : label.replace(`, ${where.label}`, '').replace(`, ${where.town}`, '');

@@ -24,6 +24,8 @@ function sideOf(centre: Point, {lat, lng}: Point): string {
 export interface Whereabouts {
   /** "Yelahanka, Bengaluru" or "Mysuru, 4 km north-east". */
   label: string;
+  /** The part of the town, if the point is near a listed one. */
+  locality: string | null;
   town: string;
 }
 
@@ -33,11 +35,12 @@ export function describePoint(point: Point): Whereabouts {
   const town = townOf(nearest);
   const reach = nearest.kind === 'locality' ? LOCALITY_METRES : CENTRE_METRES;
   const km = Math.round(metresBetween(point, town) / 1000);
+  const isNear = metresBetween(point, nearest) <= reach;
   return {
-    label:
-      metresBetween(point, nearest) <= reach
-        ? nearest.label
-        : `${town.name}, ${km} km ${sideOf(town, point)}`,
+    label: isNear
+      ? nearest.label
+      : `${town.name}, ${km} km ${sideOf(town, point)}`,
+    locality: isNear && nearest.kind === 'locality' ? nearest.name : null,
     town: town.name,
   };
 }

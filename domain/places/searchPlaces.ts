@@ -18,7 +18,7 @@ const WORTH = {
   eachSlip: -1.5,
   otherName: -1,
   state: 2,
-  nearby: 1.5,
+  nearby: 2,
   endsAddress: 2,
   inNamedTown: 5,
 };

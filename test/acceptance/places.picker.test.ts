@@ -28,9 +28,7 @@ test('with location denied, a town, the pin and a typed address make a place', a
   await page.mouse.down();
   await page.mouse.move(100, 220, {steps: 8});
   await page.mouse.up();
-  await expect(
-    shown(page, /(RT Nagar|Hebbal|Sadashivanagar), Bengaluru/),
-  ).toBeVisible();
+  await expect(shown(page, 'RT Nagar, Bengaluru')).toBeVisible();
   await expect(page.getByLabel('Street or area')).toHaveValue('Palace Road');
 
   await page.getByLabel('Street or area').fill('Flat 4B, Palace Road');
@@ -44,14 +42,22 @@ test('with location denied, a town, the pin and a typed address make a place', a
 
   await button(page, 'Swap places').click();
   await expect(placeField(page, 'Drop-off')).toHaveAccessibleName(
-    'Drop-off: Flat 4B, Palace Road, Bengaluru',
+    'Drop-off: Flat 4B, Palace Road, RT Nagar, Bengaluru',
   );
   const [home] = await operator.find('savedPlaces', {userId: customer.uid});
   expect(home).toMatchObject({
     slot: 'home',
-    place: {label: 'Palace Road, Bengaluru', address: 'Flat 4B'},
+    place: {label: 'Palace Road, RT Nagar, Bengaluru', address: 'Flat 4B'},
   });
   expect(home!.place.lat).toBeGreaterThan(12.98);
+
+  await button(page, 'Choose pick-up').click();
+  await page.getByLabel('Search places').fill('airport');
+  await button(page, /^Kempegowda/).click();
+  await button(page, 'Use this place').click();
+  await expect(placeField(page, 'Pick-up')).toHaveAccessibleName(
+    'Pick-up: Kempegowda International Airport, Bengaluru',
+  );
 });
 
 test('a saved place is added, found with no network, and removed', async ({

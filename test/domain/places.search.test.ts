@@ -71,7 +71,7 @@ test('a place nearby comes first, but not before one that is named in full', () 
   expect(first('airport')).toBe('Kempegowda International Airport');
   expect(first('Mumbai')).toBe('Mumbai');
   expect(first('Che')).toBe('Chennai');
-  expect(first('Kora')).toBe('Koramangala');
+  expect(first('indira')).toBe('Indiranagar');
   expect(first('MG Road, Hassan')).toBe('Hassan');
 });
 
@@ -147,6 +147,14 @@ describe('the label that an offer shows', () => {
       expect(areaIn(labelFor(area, where), where)).toBe(area);
     },
   );
+
+  test('names the neighbourhood after a street, and only once', () => {
+    const where = describePoint({lat: 12.935, lng: 77.625});
+    expect(labelFor('5th Block', where)).toBe(
+      '5th Block, Koramangala, Bengaluru',
+    );
+    expect(labelFor('Koramangala', where)).toBe('Koramangala, Bengaluru');
+  });
 
   test('takes an older description of the point for nothing typed', () => {
     const where = describePoint({lat: 12.935, lng: 77.625});

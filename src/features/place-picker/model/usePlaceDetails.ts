@@ -5,7 +5,7 @@ import {text, typed} from '@domain/contract/fields';
 import {Refusal} from '@domain/contract/refusal';
 import {TEXT_LIMITS} from '@domain/limits';
 import {areaIn, labelFor, parseArea} from '@domain/places/area';
-import type {Point} from '@domain/places/geo';
+import {metresBetween, type Point} from '@domain/places/geo';
 import {
   freeSlot,
   isFixedSlot,
@@ -23,6 +23,9 @@ import {closePicker} from './closePicker';
 
 /** Stands for the first numbered slot that is free. */
 export const NEW_SLOT = 'new';
+
+/** About the length of an airport. */
+const SAME_PLACE_METRES = 3000;
 
 const needsName = (slot: unknown): boolean => !!slot && !isFixedSlot(slot);
 
@@ -72,9 +75,16 @@ export function usePlaceDetails(
     schema,
     defaultValues,
     async onSubmit({area, address, saveAs, name}) {
+      // An airport stays its city's, though a village lies nearer.
+      const keptLabel =
+        area !== '' &&
+        area === defaultValues.area &&
+        start.label?.includes(', ') &&
+        metresBetween(start, point) < SAME_PLACE_METRES &&
+        start.label;
       const place = {
         ...point,
-        label: labelFor(area, where),
+        label: keptLabel || labelFor(area, where),
         address,
         placeId: null,
       };

@@ -26,8 +26,8 @@ export function PlaceDetailsFields({
         control={form.control}
         name="area"
         label="Street or area"
-        placeholder="Such as MG Road"
-        hint="Seen by anyone who is offered the job."
+        placeholder="Optional, such as 5th Cross"
+        hint="Shown before someone accepts."
         autoCapitalize="words"
         enterKeyHint="next"
         onSubmitEditing={() => form.setFocus('address')}

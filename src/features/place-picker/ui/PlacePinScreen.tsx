@@ -42,9 +42,7 @@ function PinAndDetails({
           <Text role="heading" variant="heading">
             {details.whereabouts}
           </Text>
-          <Text variant="caption">
-            Move the map to put the pin on the spot.
-          </Text>
+          <Text variant="caption">Move the map to place the pin.</Text>
         </View>
         <LocationNotice
           fault={pin.fault}

@@ -76,13 +76,16 @@ export function PlaceSearchScreen(
           <Card variant="rows">
             <Row
               icon="map-outline"
-              title="Pin this address on the map"
-              subtitle="For a street or building that isn’t listed"
+              title="Pin it on the map"
+              subtitle="For any street or building"
               onPress={picker.pinNearby}
             />
           </Card>
         )}
-        {text !== '' && !pasted && withoutLocation}
+        {text !== '' &&
+          !pasted &&
+          picker.listed.length === 0 &&
+          withoutLocation}
       </Screen>
     </View>
   );

@@ -80,7 +80,7 @@ export function SearchResults({
                 icon={ICONS[place.kind]}
                 title={place.name}
                 subtitle={
-                  place.kind === 'town'
+                  place.kind === 'town' || place.town === place.state
                     ? place.state
                     : `${place.town}, ${place.state}`
                 }
