@@ -1,5 +1,10 @@
 import {addDays, dayOf, instantOf} from '@domain/time';
-import {fillCourier, fillRoundTrip} from '../acceptance/support/booking';
+import {
+  farAway,
+  fillCourier,
+  fillRoundTrip,
+} from '../acceptance/support/booking';
+import {button} from '../acceptance/support/locators';
 import {pickPlace} from '../acceptance/support/places';
 import {test} from '../acceptance/support/test';
 import {gateway} from '../acceptance/support/world';
@@ -9,7 +14,10 @@ import {longTrip} from './support/longNames';
 test('sending a parcel', async ({area, people, openPhone}) => {
   const customer = await people.customer();
   const {phone, page, tap, shoot} = albumOf(await openPhone(customer));
-  await tap('Courier', 'Confirm');
+  await tap('Courier');
+  await shoot('courier-empty', 'Your location');
+  await pickPlace(page, 'Drop-off', area.dropoff);
+  await tap('Confirm');
   await shoot('courier-error', page.getByRole('alert').first());
   await tap('Back');
   await fillCourier(page, longTrip(area));
@@ -32,9 +40,14 @@ test('booking a taxi', async ({area, people, orders, openPhone}) => {
   );
   await tap('Taxi');
   await shoot('taxi-empty', /\d min/);
-  await tap(/^Drop-off:/);
+  await tap('Choose drop-off');
   await shoot('place-search', 'Use my location');
-  await tap('Back');
+  await page.getByLabel('Search places').fill('Forum Mall, Koramangala');
+  await tap(/^Koramangala/);
+  await shoot('place-pin-trip', 'Save this place');
+  await tap('Back', 'Back');
+  await pickPlace(page, 'Drop-off', farAway(area));
+  await shoot('taxi-too-far', 'Book as an outstation trip');
   await page.route('**/quote', route => route.abort());
   await pickPlace(page, 'Drop-off', area.dropoff);
   await shoot('taxi-error', 'The fare didn’t load');
@@ -46,6 +59,12 @@ test('booking a taxi', async ({area, people, orders, openPhone}) => {
   await phone.setNetwork('on');
   await tap('Confirm');
   await shoot('payment', 'Pay with');
+  await phone.setNetwork('off');
+  await shoot('payment-offline', 'Offline');
+  await phone.setNetwork('on');
+  await tap('Cancel order');
+  await button(page.getByRole('dialog'), 'Cancel order').click();
+  await shoot('payment-cancelled', 'Order cancelled');
 });
 
 test('booking an outstation trip', async ({area, people, openPhone}) => {

@@ -1,4 +1,4 @@
-import {useState, type ReactNode} from 'react';
+import {useImperativeHandle, useState, type ReactNode, type Ref} from 'react';
 import {
   dayOf,
   formatDay,
@@ -49,14 +49,20 @@ function DayThenTime({value, onChange, min, max}: Picking): ReactNode {
   );
 }
 
+export interface Openable {
+  open: () => void;
+}
+
 export function DateTimeField({
+  ref,
   value,
   onChange,
   min,
   max,
   ...field
-}: Picking & FieldProps): ReactNode {
+}: Picking & FieldProps & {ref?: Ref<Openable>}): ReactNode {
   const [open, setOpen] = useState(false);
+  useImperativeHandle(ref, () => ({open: () => setOpen(true)}), []);
   return (
     <>
       <PickerField

@@ -28,9 +28,14 @@ export async function tapTime(sheet: Scope, at: Instant) {
 }
 
 /** Fills a date and time field with a half hour of this month or the next. */
-export async function pickMoment(page: Page, field: string, at: Instant) {
+export async function pickMoment(
+  page: Page,
+  field: string,
+  at: Instant,
+  opener: string | RegExp = new RegExp(`^${field}:`),
+) {
   const day = dayOf(at);
-  await button(page, new RegExp(`^${field}:`)).click();
+  await button(page, opener).click();
   const sheet = page.getByRole('dialog', {name: field});
   const date = sheet.getByRole('button', {
     name: formatDay(day, 'dddd, D MMMM YYYY'),
@@ -69,6 +74,6 @@ export async function fillRoundTrip(
   await pickPlace(page, 'Origin', area.pickup);
   await pickPlace(page, 'Destination', farAway(area));
   await radio(page, 'Round trip').click();
-  await pickMoment(page, 'Start', start);
-  await pickMoment(page, 'Return', end);
+  await pickMoment(page, 'Start', start, 'Choose start time');
+  await pickMoment(page, 'Return', end, 'Choose return time');
 }

@@ -18,11 +18,22 @@ interface EndProps {
   end: End;
   label: string;
   place: AddressedPlace | null;
+  /** It came from the phone's position. */
+  here?: boolean;
+  doorToDoor?: boolean;
   error?: string | null;
   onPress: () => void;
 }
 
-function RouteEnd({end, label, place, error, onPress}: EndProps): ReactNode {
+function RouteEnd({
+  end,
+  label,
+  place,
+  here,
+  doorToDoor,
+  error,
+  onPress,
+}: EndProps): ReactNode {
   const placeholder = PLACEHOLDERS[end];
   return (
     <Field hideLabel label={label} error={error} className="py-2">
@@ -34,7 +45,7 @@ function RouteEnd({end, label, place, error, onPress}: EndProps): ReactNode {
         <Icon {...END_MARKS[end]} />
         <View className="flex-1">
           <Text variant="small" tone="muted">
-            {label}
+            {here ? 'Your location' : label}
           </Text>
           <Text
             variant="strong"
@@ -47,6 +58,11 @@ function RouteEnd({end, label, place, error, onPress}: EndProps): ReactNode {
               {place.address}
             </Text>
           )}
+          {doorToDoor && place?.address === '' && (
+            <Text variant="label" tone="brand">
+              Add flat or landmark
+            </Text>
+          )}
         </View>
       </Pressable>
     </Field>
@@ -57,6 +73,9 @@ interface Props extends Partial<Ends> {
   onChange: (ends: Ends) => void;
   errors?: Partial<Record<End, string | null>>;
   labels?: Record<End, string>;
+  startsHere?: boolean;
+  /** Someone must find a door at each end, where a kerb won't do. */
+  doorToDoor?: boolean;
 }
 
 /** Both ends of a trip in one card. */
@@ -66,6 +85,8 @@ export function RouteFields({
   onChange,
   errors,
   labels = END_NAMES,
+  startsHere,
+  doorToDoor,
 }: Props): ReactNode {
   const pick = usePlacePicker();
   const ends = {pickup, dropoff};
@@ -77,6 +98,7 @@ export function RouteFields({
 
   const propsOf = (end: End): EndProps => ({
     end,
+    doorToDoor,
     label: labels[end],
     place: ends[end],
     error: errors?.[end],
@@ -90,7 +112,7 @@ export function RouteFields({
   return (
     <Card variant="rows" className="flex-row items-center gap-2 pr-3">
       <View className="flex-1">
-        <RouteEnd {...propsOf('pickup')} />
+        <RouteEnd {...propsOf('pickup')} here={startsHere} />
         <View className="ml-9 h-px bg-line" />
         <RouteEnd {...propsOf('dropoff')} />
       </View>

@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {mapValues, noop, pick} from 'es-toolkit';
+import {isEqual, mapValues, noop, pick} from 'es-toolkit';
 import {useRef, useState, type ComponentProps, type RefObject} from 'react';
 import type {Path, PathValue} from 'react-hook-form';
 import type {ScrollView} from 'react-native';
@@ -19,6 +19,7 @@ import type {NextStep} from '@/entities/order/model/nextStep';
 import {placeDraft} from '@/entities/order/model/placeDraft';
 import {useQuote, type Quoting} from '@/entities/order/model/useQuote';
 import {rememberPlaces} from '@/entities/place/model/recentPlaces';
+import {END_NAMES, type End} from '@/entities/place/ui/ends';
 import type {RouteFields} from '@/entities/place/ui/RouteFields';
 import {isRefusal} from '@/shared/actions/failure';
 import {useSchemaForm, type SchemaForm} from '@/shared/actions/useSchemaForm';
@@ -35,6 +36,7 @@ interface Options<Draft> {
   /** Stand in for what the customer has not chosen. They are never kept, so they can't go stale. */
   defaults: Partial<Draft>;
   choiceOf: (values: Draft) => Price['choice'] | null;
+  labels?: Record<End, string>;
 }
 
 export interface BookingForm<Draft extends TripDraft> {
@@ -59,15 +61,17 @@ export function useBookingForm<Draft extends TripDraft>({
   useDraft,
   defaults,
   choiceOf,
+  labels = END_NAMES,
 }: Options<Draft>): BookingForm<Draft> {
   const navigation = useNavigation();
   const now = useNow(5 * SECOND);
   const scrollRef = useRef<ScrollView>(null);
   const [tried, setTried] = useState(false);
 
+  const here = usePickupHere(useDraft(({dropoff}) => dropoff));
   const standIns: Partial<Draft> = {
     ...defaults,
-    pickup: usePickupHere(useDraft(({dropoff}) => dropoff)),
+    pickup: here,
     wantsPin: useUser()?.wantsPin,
   };
   const filled = (draft: Draft): Draft =>
@@ -135,6 +139,7 @@ export function useBookingForm<Draft extends TripDraft>({
 
   const step = useNextStep({
     values,
+    labels,
     now,
     quoting,
     change,
@@ -156,6 +161,8 @@ export function useBookingForm<Draft extends TripDraft>({
     route: {
       pickup: values.pickup,
       dropoff: values.dropoff,
+      labels,
+      startsHere: here !== null && isEqual(values.pickup, here),
       errors: {pickup: errorOf('pickup'), dropoff: errorOf('dropoff')},
       onChange: change,
     },

@@ -30,7 +30,7 @@ function Wait({minutes}: {minutes: number | null}): ReactNode {
       variant="small"
       tone={minutes === null ? 'muted' : 'success'}
       className="text-center">
-      {minutes === null ? 'None nearby' : `${minutes} min away`}
+      {minutes === null ? 'None near' : `In ${minutes} min`}
     </Text>
   );
 }

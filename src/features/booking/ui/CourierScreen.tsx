@@ -28,7 +28,7 @@ export function CourierScreen(): ReactNode {
           step={step}
         />
       }>
-      <RouteFields {...form.route} />
+      <RouteFields doorToDoor {...form.route} />
       <Segments
         label="When"
         options={WHEN}

@@ -20,7 +20,6 @@ import {ConfirmBar} from './ConfirmBar';
 import {OutstationEstimate} from './OutstationEstimate';
 import {RideExtras} from './RideExtras';
 
-const ENDS = {pickup: 'Origin', dropoff: 'Destination'};
 const KINDS = [
   {value: false, label: 'One way'},
   {value: true, label: 'Round trip'},
@@ -44,7 +43,7 @@ export function OutstationScreen(): ReactNode {
           step={form.step}
         />
       }>
-      <RouteFields labels={ENDS} {...form.route} />
+      <RouteFields {...form.route} />
       <Segments
         label="Trip"
         options={KINDS}
