@@ -1,4 +1,4 @@
-import {useState, type ReactNode} from 'react';
+import {useDeferredValue, useState, type ReactNode} from 'react';
 import {View} from 'react-native';
 import type {MapProps} from '../ports/map';
 import {ports} from '../ports/ports';
@@ -26,17 +26,21 @@ export function MapStage({
   const dark = useDark();
   const [following, setFollowing] = useState(true);
   const [panelHeight, setPanelHeight] = useState(0);
+  // The panel shows first, so that the slow map starts knowing how much of it is covered.
+  const mapShows = useDeferredValue(true, false);
 
   return (
     <View className="flex-1 justify-end bg-inset">
       <View className="absolute inset-0">
-        <Map
-          {...map}
-          dark={dark}
-          frame={following ? frame : null}
-          bottomInset={panelHeight}
-          onGrab={() => setFollowing(false)}
-        />
+        {mapShows && (
+          <Map
+            {...map}
+            dark={dark}
+            frame={following ? frame : null}
+            bottomInset={panelHeight}
+            onGrab={() => setFollowing(false)}
+          />
+        )}
       </View>
       <View
         className="absolute right-4 flex-row gap-3"

@@ -1,4 +1,4 @@
-import type {ReactNode} from 'react';
+import {memo, type ReactNode} from 'react';
 import Svg from 'react-native-svg';
 import {VehicleShape, type VehicleKind} from './VehicleShape';
 
@@ -8,7 +8,10 @@ interface Props {
   width?: number;
 }
 
-export function VehicleArt({kind, width = 72}: Props): ReactNode {
+export const VehicleArt = memo(function VehicleArt({
+  kind,
+  width = 72,
+}: Props): ReactNode {
   return (
     <Svg
       aria-hidden
@@ -18,4 +21,4 @@ export function VehicleArt({kind, width = 72}: Props): ReactNode {
       <VehicleShape kind={kind === 'compact' ? 'mini' : kind} />
     </Svg>
   );
-}
+});
