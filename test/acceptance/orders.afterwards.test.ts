@@ -50,7 +50,14 @@ test('a receipt with fractions of a paisa adds up to the charge, on screen and w
   });
   const phone = await openPhone(asha);
   const {page} = phone;
+  await test.step('Home first asks how the trip was', async () => {
+    await radio(page, '3 stars').click();
+    await button(page, 'Submit').click();
+    await expect(shown(page, 'Recent orders')).toBeVisible();
+    await expect(shown(page, 'How was your trip')).toBeHidden();
+  });
   await openFromHistory(page, /Completed/);
+  await expect(page.getByLabel('3 out of 5 stars')).toBeVisible();
 
   const figures = page
     .getByRole('group', {name: 'Fare'})
@@ -91,7 +98,7 @@ test('a finished job shows its provider no number, flat or recipient', async ({
   await orders.advance(imran, orderId, 'completed');
   await button(page, 'Skip').click();
   await openFromHistory(page, /Completed/);
-  await expect(button(page, 'At pick-up, photo 1')).toBeVisible();
+  await expect(button(page, 'Photo at pick-up')).toBeVisible();
 
   await expect(button(page, /^Call/)).toBeHidden();
   const secrets = new RegExp(`${asha.phone.slice(3)}|Flat 4B|Shobha`);
@@ -113,6 +120,8 @@ test('a reported problem shows on the order, with the operator’s reply and ref
   const orderId = await orders.job(asha, imran, 'completed');
   const phone = await openPhone(asha);
   const {page} = phone;
+  await button(page, 'Don’t rate').click();
+  await expect(shown(page, 'How was your delivery')).toBeHidden();
   await openFromHistory(page, /Completed/);
   await button(page, 'Report a problem').click();
 

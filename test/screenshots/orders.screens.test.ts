@@ -36,12 +36,16 @@ test('a ride, from the kerb to its receipt', async ({
   });
   await tap('I’m at the pick-up');
   await shoot('chat', 'by the market');
-  await tap('Back');
   await phone.setNetwork('off');
+  await tap('Where are you?');
+  await shoot('chat-offline', 'Offline');
+  await tap('Back');
   await shoot('order-offline', 'Last updated');
   await phone.setNetwork('on');
 
+  await tap('Back');
   await orders.advance(driver, orderId, 'completed');
+  await shoot('home-rating', 'How was your trip');
   await radio(page, '4 stars').click();
   await shoot('rating', 'Good');
   await tap('Submit', /Completed/);
@@ -76,8 +80,10 @@ test('past orders', async ({area, people, orders, openPhone}) => {
     method: 'cash',
   });
   await shoot('orders', 'On the trip');
-  await tap(/Cancelled/);
+  await tap(/On the trip/);
+  await shoot('order-on-trip', 'You are on your way');
+  await tap('Back', /Cancelled/);
   await shoot('order-cancelled', 'You cancelled');
-  await tap('Back', /Completed/, /^At pick-up, photo 1$/);
-  await shoot('photo', 'At pick-up, photo 1');
+  await tap('Back', /Completed/, 'Photo at pick-up');
+  await shoot('photo', 'Photo at pick-up');
 });

@@ -35,7 +35,7 @@ export type StackRoutes = PlaceRoutes & {
   Rental: {orderId: string};
   Job: {orderId: string};
   Receipt: {orderId: string};
-  Rating: {orderId: string};
+  Rating: {orderId: string; stars?: number};
   Chat: {orderId: string};
   Report: {orderId: string};
   Inspection: {orderId: string; stage: Stage};

@@ -10,9 +10,16 @@ interface StopProps {
   place: Pick<Place, 'label'>;
   address?: string;
   continues?: boolean;
+  inFull?: boolean;
 }
 
-function Stop({end, place, address = '', continues}: StopProps): ReactNode {
+function Stop({
+  end,
+  place,
+  address = '',
+  continues,
+  inFull,
+}: StopProps): ReactNode {
   return (
     <View
       accessible
@@ -24,7 +31,7 @@ function Stop({end, place, address = '', continues}: StopProps): ReactNode {
         {continues && <View className="w-0.5 flex-1 rounded-full bg-line" />}
       </View>
       <View className={continues ? 'flex-1 pb-2.5' : 'flex-1'}>
-        <Text numberOfLines={2} className="font-medium">
+        <Text numberOfLines={inFull ? undefined : 2} className="font-medium">
           {place.label}
         </Text>
         {!!address && <Text variant="caption">{address}</Text>}
@@ -38,6 +45,8 @@ interface Props {
   dropoff: Pick<Place, 'label'> | null;
   pickupAddress?: string;
   dropoffAddress?: string;
+  /** No name is cut short, however long. */
+  inFull?: boolean;
 }
 
 export function RouteSummary({
@@ -45,6 +54,7 @@ export function RouteSummary({
   dropoff,
   pickupAddress,
   dropoffAddress,
+  inFull,
 }: Props): ReactNode {
   return (
     <View role="list">
@@ -53,9 +63,15 @@ export function RouteSummary({
         place={pickup}
         address={pickupAddress}
         continues={!!dropoff}
+        inFull={inFull}
       />
       {dropoff && (
-        <Stop end="dropoff" place={dropoff} address={dropoffAddress} />
+        <Stop
+          end="dropoff"
+          place={dropoff}
+          address={dropoffAddress}
+          inFull={inFull}
+        />
       )}
     </View>
   );

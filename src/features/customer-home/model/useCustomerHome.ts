@@ -4,6 +4,7 @@ import type {Order, Service} from '@domain/orders/order';
 import {SECOND, type Instant} from '@domain/time';
 import {useUser} from '@/entities/account/model/account';
 import {draftFromOrder} from '@/entities/order/model/draftFromOrder';
+import {useOrderToRate} from '@/entities/order/model/ratingPrompt';
 import {isScheduled} from '@/entities/order/model/stages';
 import {useActiveOrders} from '@/entities/order/model/useOrders';
 import {useNow} from '@/shared/clock/useNow';
@@ -25,6 +26,8 @@ interface CustomerHome {
   /** Soonest first. */
   upcoming: Order[];
   recent: Live<Order[]>;
+  /** It waits while another order needs the top of the screen. */
+  toRate: Order | null;
   book: (service: Service) => void;
   bookAgain: (order: Order) => Promise<void>;
   seeAll: () => void;
@@ -40,13 +43,16 @@ export function useCustomerHome(): CustomerHome {
   const now = useNow(15 * SECOND);
   const open = useActiveOrders('customer');
   const [upcoming, active] = partition(open, order => isUpcoming(order, now));
+  const recent = useRecentOrders();
+  const toRate = useOrderToRate(recent.data ?? [], now);
 
   return {
     name: useUser()?.name ?? '',
     now,
     active,
     upcoming: sortBy(upcoming, ['scheduledAt']),
-    recent: useRecentOrders(),
+    recent,
+    toRate: active.length === 0 ? toRate : null,
     book: service => navigation.navigate(FORMS[service]),
     bookAgain: async order => navigation.navigate(await draftFromOrder(order)),
     seeAll: () => navigation.navigate('Main', {screen: 'Orders'}),

@@ -7,6 +7,7 @@ import {routeOf} from '@/entities/order/model/routeOf';
 import {statusWords} from '@/entities/order/model/statusWords';
 import {SERVICE_ICONS} from '@/entities/order/ui/serviceIcons';
 import {UnreadBadge} from '@/entities/order/ui/UnreadBadge';
+import {useCramped} from '@/shared/theme/appearance';
 import {Badge} from '@/shared/ui/Badge';
 import {Card} from '@/shared/ui/Card';
 import {Icon} from '@/shared/ui/Icon';
@@ -20,6 +21,7 @@ interface Props {
 
 export function ActiveOrderBanner({order, now}: Props): ReactNode {
   const navigation = useNavigation();
+  const cramped = useCramped();
   const {label, tone, detail} = statusWords(order, 'customer', now);
   const subject = order.dropoff
     ? `${SERVICE_NAMES[order.service]} to ${order.dropoff.label}`
@@ -27,13 +29,15 @@ export function ActiveOrderBanner({order, now}: Props): ReactNode {
 
   return (
     <Card
-      className="flex-row items-center p-3"
+      className="flex-row items-center border-brand p-3"
       onPress={() =>
         navigation.navigate(routeOf(order, order.customerId), {
           orderId: order.id,
         })
       }>
-      <IconTile icon={SERVICE_ICONS[order.service]} tone="brand" />
+      {!cramped && (
+        <IconTile icon={SERVICE_ICONS[order.service]} tone="brand" />
+      )}
       <View className="flex-1 gap-0.5">
         <Text variant="strong">{detail}</Text>
         <Text variant="caption" numberOfLines={1}>
@@ -44,7 +48,7 @@ export function ActiveOrderBanner({order, now}: Props): ReactNode {
           <UnreadBadge order={order} />
         </View>
       </View>
-      <Icon name="chevron-right" tone="outline" />
+      {!cramped && <Icon name="chevron-right" tone="outline" />}
     </Card>
   );
 }

@@ -8,11 +8,12 @@ import {Section} from '@/shared/ui/Section';
 import {Text} from '@/shared/ui/Text';
 import {useCustomerHome} from '../model/useCustomerHome';
 import {ActiveOrderBanner} from './ActiveOrderBanner';
+import {RatingPrompt} from './RatingPrompt';
 import {RecentOrders} from './RecentOrders';
 import {ServiceTiles} from './ServiceTiles';
 
 export function CustomerHomeScreen(): ReactNode {
-  const {name, now, active, upcoming, recent, book, bookAgain, seeAll} =
+  const {name, now, active, upcoming, recent, toRate, book, bookAgain, seeAll} =
     useCustomerHome();
   const hasOpenOrders = active.length + upcoming.length > 0;
 
@@ -29,6 +30,7 @@ export function CustomerHomeScreen(): ReactNode {
       {active.map(order => (
         <ActiveOrderBanner key={order.id} order={order} now={now} />
       ))}
+      {toRate && <RatingPrompt order={toRate} />}
       <ServiceTiles onChoose={book} />
       {upcoming.length > 0 && (
         <Section title="Upcoming">

@@ -29,7 +29,7 @@ export function ServiceTiles({
           <View className="items-center">
             <ServiceArt service={service} width={124} />
           </View>
-          <View className="pl-4 pr-1">
+          <View className="pl-4 pr-2">
             <Text adjustsFontSizeToFit numberOfLines={1} variant="heading">
               {SERVICE_NAMES[service]}
             </Text>

@@ -1,7 +1,10 @@
 import {useNavigation} from '@react-navigation/native';
+import {useEffect} from 'react';
 import {useController} from 'react-hook-form';
 import {ratingForm} from '@domain/contract/forms';
 import type {Order} from '@domain/orders/order';
+import {stopAskingAbout} from '@/entities/order/model/ratingPrompt';
+import {useSide} from '@/entities/order/model/useSide';
 import {useSchemaForm, type SchemaForm} from '@/shared/actions/useSchemaForm';
 import {useOnline} from '@/shared/connectivity/connectivity';
 import {call} from '@/shared/firebase/call';
@@ -23,13 +26,18 @@ interface Rating extends SchemaForm<typeof BLANK> {
   skip: () => void;
 }
 
-export function useRating(order: Order): Rating {
+/** `tapped` is the star that opened the screen, if one did. */
+export function useRating(order: Order, tapped?: number): Rating {
   const navigation = useNavigation();
   const online = useOnline();
   const draft = useDraftOf(drafts, order.id, () => BLANK);
+  const side = useSide(order);
 
   function leave(): void {
     draft.discard();
+    if (side === 'customer') {
+      stopAskingAbout(order);
+    }
     if (navigation.isFocused()) {
       navigation.goBack();
     }
@@ -45,11 +53,17 @@ export function useRating(order: Order): Rating {
     },
   });
   const {field} = useController({control: rating.form.control, name: 'stars'});
+  const {onChange: setStars} = field;
+  useEffect(() => {
+    if (tapped) {
+      setStars(tapped);
+    }
+  }, [tapped, setStars]);
 
   return {
     ...rating,
     stars: field.value,
-    setStars: field.onChange,
+    setStars,
     ready: online && field.value > 0 && order.status === 'completed',
     skip: leave,
   };

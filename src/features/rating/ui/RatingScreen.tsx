@@ -1,12 +1,13 @@
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
 import {otherSide, type Order} from '@domain/orders/order';
-import type {ProviderKind} from '@domain/providers/provider';
 import {partyName} from '@/entities/order/model/partyWords';
+import {ratingQuestion} from '@/entities/order/model/ratingPrompt';
 import {useSide} from '@/entities/order/model/useSide';
 import {LoadedOrder} from '@/entities/order/ui/LoadedOrder';
 import {PinUnchecked} from '@/entities/order/ui/PinUnchecked';
 import type {ScreenProps} from '@/shared/navigation/routes';
+import {useCramped} from '@/shared/theme/appearance';
 import {Avatar} from '@/shared/ui/Avatar';
 import {Button} from '@/shared/ui/Button';
 import {FormField} from '@/shared/ui/FormField';
@@ -18,17 +19,20 @@ import {useRating} from '../model/useRating';
 import {Settlement} from './Settlement';
 
 const VERDICTS = ['Tap a star', 'Very bad', 'Bad', 'Okay', 'Good', 'Excellent'];
-const OCCASIONS: Record<ProviderKind, string> = {
-  driver: 'trip',
-  delivery: 'delivery',
-  owner: 'rental',
-};
 
-function RatingForm({order}: {order: Order}): ReactNode {
-  const {form, stars, setStars, ready, busy, error, submit, skip} =
-    useRating(order);
+function RatingForm({
+  order,
+  tapped,
+}: {
+  order: Order;
+  tapped?: number;
+}): ReactNode {
+  const {form, stars, setStars, ready, busy, error, submit, skip} = useRating(
+    order,
+    tapped,
+  );
   const side = useSide(order);
-  const name = partyName(order, otherSide(side));
+  const cramped = useCramped();
 
   return (
     <Screen
@@ -55,9 +59,9 @@ function RatingForm({order}: {order: Order}): ReactNode {
       <Settlement order={order} side={side} />
       <PinUnchecked order={order} />
       <View className="grow items-center justify-center gap-3 py-2">
-        <Avatar large name={name} />
+        {!cramped && <Avatar large name={partyName(order, otherSide(side))} />}
         <Text role="heading" variant="title" className="max-w-full text-center">
-          How was your {OCCASIONS[order.kind]} with {name}?
+          {ratingQuestion(order, side)}
         </Text>
         <Stars value={stars} onChange={setStars} />
         <Text variant="strong" tone={stars ? 'ink' : 'muted'}>
@@ -78,7 +82,7 @@ function RatingForm({order}: {order: Order}): ReactNode {
 export function RatingScreen({route}: ScreenProps<'Rating'>): ReactNode {
   return (
     <LoadedOrder orderId={route.params.orderId}>
-      {order => <RatingForm order={order} />}
+      {order => <RatingForm order={order} tapped={route.params.stars} />}
     </LoadedOrder>
   );
 }

@@ -6,6 +6,7 @@ import {useWithTakenSteps} from '@/entities/order/model/jobProgress';
 import {paymentWords} from '@/entities/order/model/moneyWords';
 import {statusWords} from '@/entities/order/model/statusWords';
 import {serverNow} from '@/shared/clock/serverClock';
+import {useCramped} from '@/shared/theme/appearance';
 import {Card} from '@/shared/ui/Card';
 import {IconTile} from '@/shared/ui/IconTile';
 import {Text} from '@/shared/ui/Text';
@@ -24,9 +25,10 @@ function moneyLine(order: Order, side: Side): string {
 export function Settlement(props: {order: Order; side: Side}): ReactNode {
   const order = useWithTakenSteps(props.order);
   const {detail, tone} = statusWords(order, props.side, serverNow());
+  const cramped = useCramped();
   return (
     <Card className="flex-row items-center">
-      <IconTile icon="flag-checkered" tone={tone} />
+      {!cramped && <IconTile icon="flag-checkered" tone={tone} />}
       <View className="flex-1">
         <Text variant="caption">{detail}</Text>
         <Text variant="heading">{moneyLine(order, props.side)}</Text>

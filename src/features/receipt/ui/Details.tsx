@@ -19,6 +19,7 @@ export function Details({order, contacts}: Props): ReactNode {
         {order.dropoff && (
           <>
             <RouteSummary
+              inFull
               pickup={order.pickup}
               dropoff={order.dropoff}
               pickupAddress={contacts?.pickupAddress}

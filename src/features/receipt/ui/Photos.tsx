@@ -21,7 +21,11 @@ export function Photos({order}: {order: Order}): ReactNode {
                   <StoredPhoto
                     key={key}
                     photoKey={key}
-                    label={`${label}, photo ${index + 1}`}
+                    label={
+                      keys.length > 1
+                        ? `${label}, photo ${index + 1}`
+                        : `Photo ${label.toLowerCase()}`
+                    }
                   />
                 ))}
               </View>
