@@ -65,7 +65,8 @@ export function ChoiceCards<const Value>({
                 ) : (
                   picture
                 )}
-                <View className={across ? '-mx-2 self-stretch' : 'flex-1'}>
+                <View
+                  className={across ? '-mx-1.5 grow self-stretch' : 'flex-1'}>
                   <Text variant="strong" className={align}>
                     {title}
                   </Text>

@@ -10,6 +10,7 @@ import {useLockedPress} from './useLockedPress';
 const variants = {
   plain: '',
   soft: 'bg-info-soft',
+  go: 'bg-go',
   floating: 'border border-line bg-card shadow-lg',
 };
 

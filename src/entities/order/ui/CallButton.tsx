@@ -2,16 +2,18 @@ import type {ReactNode} from 'react';
 import {ports} from '@/shared/ports/ports';
 import {IconButton} from '@/shared/ui/IconButton';
 
-export function CallButton({
-  name,
-  phone,
-}: {
+interface Props {
   name: string;
   phone: string;
-}): ReactNode {
+  /** It is the main action of its screen. */
+  main?: boolean;
+}
+
+export function CallButton({name, phone, main}: Props): ReactNode {
   return (
     <IconButton
-      variant="soft"
+      variant={main ? 'go' : 'soft'}
+      tone={main ? 'inverse' : 'info'}
       icon="phone"
       label={`Call ${name}`}
       onPress={() => ports().handset.dial(phone)}

@@ -57,7 +57,9 @@ export function PersonCard({order}: {order: Order}): ReactNode {
           )}
         </View>
         {reachable && <ChatButton order={order} />}
-        {!!phone && <CallButton name={name} phone={phone} />}
+        {!!phone && (
+          <CallButton name={name} phone={phone} main={side === 'provider'} />
+        )}
       </View>
       {side === 'provider' && order.vehicle && (
         <VehicleLine vehicle={order.vehicle} />

@@ -11,6 +11,7 @@ import {CLASS_NAMES} from '@domain/providers/vehicle';
 import {formatMoment, type Instant} from '@domain/time';
 import {counted} from '@domain/words';
 import {RouteSummary} from '@/entities/order/ui/RouteSummary';
+import {useCramped} from '@/shared/theme/appearance';
 import {ServiceArt} from '@/shared/ui/art/ServiceArt';
 import {FactRow} from '@/shared/ui/FactRow';
 import {Text} from '@/shared/ui/Text';
@@ -31,6 +32,7 @@ interface Props {
 }
 
 export function BookingSummary({order, now}: Props): ReactNode {
+  const cramped = useCramped();
   return (
     <>
       <View className="flex-row items-center gap-3">
@@ -40,9 +42,9 @@ export function BookingSummary({order, now}: Props): ReactNode {
           </Text>
           <Text variant="caption">{particularsOf(order)}</Text>
         </View>
-        <ServiceArt service={order.service} width={80} />
+        {!cramped && <ServiceArt service={order.service} width={80} />}
       </View>
-      <RouteSummary pickup={order.pickup} dropoff={order.dropoff} />
+      <RouteSummary inFull pickup={order.pickup} dropoff={order.dropoff} />
       {order.scheduledAt !== null && (
         <View className="gap-2">
           <FactRow label="Start" value={formatMoment(order.scheduledAt, now)} />

@@ -55,6 +55,7 @@ function ReportForm({order}: {order: Order}): ReactNode {
         control={form.control}
         name="text"
         label="What went wrong?"
+        placeholder="Such as a wrong charge, damage or a lost item"
         hint="Only Chowk support reads this. Their reply, and any refund, will show on the order."
       />
       <PhotoField label="Photo (optional)" uploads={photo} />

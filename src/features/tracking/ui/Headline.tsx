@@ -1,5 +1,6 @@
 import type {PropsWithChildren, ReactNode} from 'react';
 import {View} from 'react-native';
+import {useCramped} from '@/shared/theme/appearance';
 import {Badge} from '@/shared/ui/Badge';
 import {Text} from '@/shared/ui/Text';
 import {useAnnouncement} from '@/shared/ui/useAnnouncement';
@@ -13,21 +14,26 @@ interface Props extends PropsWithChildren {
 
 export function Headline({title, detail, warning, children}: Props): ReactNode {
   useAnnouncement(title);
+  const cramped = useCramped();
+  const note = warning ? (
+    <Badge tone="warning" icon="clock-alert-outline" label={warning} />
+  ) : (
+    <Text variant="caption" numberOfLines={2}>
+      {detail}
+    </Text>
+  );
   return (
-    <View className="min-h-14 flex-row items-center gap-3">
-      <View className="flex-1">
-        <Text role="heading" variant="title">
-          {title}
-        </Text>
-        {warning ? (
-          <Badge tone="warning" icon="clock-alert-outline" label={warning} />
-        ) : (
-          <Text variant="caption" numberOfLines={2}>
-            {detail}
+    <View className="gap-1">
+      <View className="flex-row items-center gap-3">
+        <View className="flex-1">
+          <Text role="heading" variant="title">
+            {title}
           </Text>
-        )}
+          {!cramped && note}
+        </View>
+        {children}
       </View>
-      {children}
+      {cramped && note}
     </View>
   );
 }

@@ -10,6 +10,7 @@ import {isScheduled} from '@/entities/order/model/stages';
 import {statusWords} from '@/entities/order/model/statusWords';
 import {RouteSummary} from '@/entities/order/ui/RouteSummary';
 import {useNow} from '@/shared/clock/useNow';
+import {useCramped} from '@/shared/theme/appearance';
 import {ServiceArt} from '@/shared/ui/art/ServiceArt';
 import {Notice} from '@/shared/ui/Notice';
 import {ProgressBar} from '@/shared/ui/ProgressBar';
@@ -40,7 +41,7 @@ function SearchStatus({order, art}: {order: Order; art: ReactNode}): ReactNode {
         title={label}
         detail={compact([order.scheduledAt, order.returnAt])
           .map(at => formatMoment(at, now))
-          .join(' to ')}>
+          .join('\nto ')}>
         {art}
       </Headline>
       <Notice icon="calendar-clock" message={detail} />
@@ -61,11 +62,12 @@ function SearchStatus({order, art}: {order: Order; art: ReactNode}): ReactNode {
 }
 
 export function SearchPanel({order}: {order: Order}): ReactNode {
+  const cramped = useCramped();
   return (
     <>
       <SearchStatus
         order={order}
-        art={<ServiceArt service={order.service} width={88} />}
+        art={!cramped && <ServiceArt service={order.service} width={88} />}
       />
       <RouteSummary pickup={order.pickup} dropoff={order.dropoff} />
     </>
