@@ -33,6 +33,12 @@ test('check 11: four stars update the provider’s average, and the payout is 80
   expect(await operator.find('payouts', {orderId})).toMatchObject([
     {providerId: ravi.uid, amount: 111_60, status: 'pending'},
   ]);
+
+  await test.step('the trip is under Orders with no network too', async () => {
+    await rider.setNetwork('off');
+    await openFromHistory(rider.page, /Paid online/);
+    await expect(button(rider.page, 'Share receipt')).toBeVisible();
+  });
 });
 
 test('a receipt with fractions of a paisa adds up to the charge, on screen and when you share it', async ({

@@ -18,14 +18,13 @@ export function useOrder(id: string): Live<Order | null> {
     : live;
 }
 
-/** The person's open orders on one side, newest first, with or without a network. */
-export function useActiveOrders(side: Side): Order[] {
+function useKeptOrders(side: Side, open: boolean): Order[] {
   const uid = useUid();
   return useKnownOrders(
     useShallow(known =>
       orderBy(
         Object.values(known).filter(
-          order => order.open && sideOf(order, uid) === side,
+          order => order.open === open && sideOf(order, uid) === side,
         ),
         ['createdAt'],
         ['desc'],
@@ -33,6 +32,14 @@ export function useActiveOrders(side: Side): Order[] {
     ),
   );
 }
+
+/** The person's open orders on one side, newest first, with or without a network. */
+export const useActiveOrders = (side: Side): Order[] =>
+  useKeptOrders(side, true);
+
+/** The last few that this phone saw end. */
+export const useKeptEndedOrders = (side: Side): Order[] =>
+  useKeptOrders(side, false);
 
 /** Every order of the person in that role, newest first. */
 export function useOrderHistory(role: Role, pageSize = 20): Pages<Order> {

@@ -5,6 +5,7 @@ import type {Order} from '@domain/orders/order';
 import {dayOf, formatDay} from '@domain/time';
 import {
   useActiveOrders,
+  useKeptEndedOrders,
   useOrderHistory,
 } from '@/entities/order/model/useOrders';
 import type {Pages} from '@/shared/firebase/usePages';
@@ -20,19 +21,23 @@ const headingOf = (order: Order): string =>
 export const keyOfRow = (row: HistoryRow): string =>
   typeof row === 'string' ? row : row.id;
 
-/** Open orders lead, however old they are, and show with no network too. */
+/** Open orders lead, however old they are. With no network, those kept on the phone show. */
 export function useHistory(role: Role): Pages<HistoryRow> {
-  const active = useActiveOrders(role === 'customer' ? 'customer' : 'provider');
+  const side = role === 'customer' ? 'customer' : 'provider';
+  const active = useActiveOrders(side);
   const pages = useOrderHistory(role);
+  const kept = useKeptEndedOrders(side);
+  const offline = pages.status === 'offline';
   const items = useMemo(() => {
+    const onPhone = offline ? [...active, ...kept] : active;
     const orders = [
-      ...active.filter(order => role === 'customer' || order.kind === role),
+      ...onPhone.filter(order => role === 'customer' || order.kind === role),
       ...pages.items.filter(order => !order.open),
     ];
     return uniqBy(
       orders.flatMap(order => [headingOf(order), order]),
       keyOfRow,
     );
-  }, [active, pages.items, role]);
+  }, [active, kept, offline, pages.items, role]);
   return {...pages, items};
 }
