@@ -199,10 +199,10 @@ test('a taxi shows each class’s fare and ETA, and says when none is near', asy
 
   await expect(page.getByRole('radio')).toHaveText(
     [
-      'Bike ₹83.70 None near',
-      'Mini ₹139.50 None near',
+      'Bike ₹83.70 None nearby',
+      'Mini ₹139.50 None nearby',
       'Sedan ₹181.35 In 5 min',
-      'SUV ₹237.15 None near',
+      'SUV ₹237.15 None nearby',
     ],
     {useInnerText: true},
   );

@@ -59,7 +59,7 @@ function RouteEnd({
             </Text>
           )}
           {doorToDoor && place?.address === '' && (
-            <Text variant="label" tone="brand">
+            <Text variant="label" tone="info" className="underline">
               Add flat or landmark
             </Text>
           )}

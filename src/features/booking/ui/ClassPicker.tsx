@@ -30,7 +30,7 @@ function Wait({minutes}: {minutes: number | null}): ReactNode {
       variant="small"
       tone={minutes === null ? 'muted' : 'success'}
       className="text-center">
-      {minutes === null ? 'None near' : `In ${minutes} min`}
+      {minutes === null ? 'None nearby' : `In ${minutes} min`}
     </Text>
   );
 }

@@ -29,7 +29,7 @@ export function ActiveOrderBanner({order, now}: Props): ReactNode {
 
   return (
     <Card
-      className="flex-row items-center border-brand p-3"
+      className="flex-row items-center border-info p-3"
       onPress={() =>
         navigation.navigate(routeOf(order, order.customerId), {
           orderId: order.id,
