@@ -20,6 +20,8 @@ export function DashedLine({line, colour}: Props): ReactNode {
     Platform.OS === 'ios' ? Math.max(metresBetween(start, end) / 60, 1) : 20;
   return (
     <Polyline
+      // iOS takes one prop at a time, and would hang cutting a long new line into the old short dashes.
+      key={Math.round(Math.log10(dash))}
       coordinates={line.map(toLatLng)}
       strokeColor={colour}
       strokeWidth={3}

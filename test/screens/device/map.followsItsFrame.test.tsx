@@ -1,5 +1,5 @@
 import {act, fireEvent, render, screen} from '@testing-library/react-native';
-import {NativeModules, UIManager} from 'react-native';
+import {NativeModules, Platform, UIManager} from 'react-native';
 
 // The library's JavaScript is real, and looks for its native half as it loads.
 NativeModules.RNMapsAirModule = {};
@@ -80,4 +80,13 @@ test('a line is drawn only once it has two ends', () => {
   expect(screen.UNSAFE_queryByType(Polyline)).toBeNull();
   show({frame: null, line: [MG_ROAD, AIRPORT]});
   expect(screen.UNSAFE_getByType(Polyline).props.coordinates).toHaveLength(2);
+});
+
+test('on iOS a far longer line is a new one, which never has the short dashes of the last', () => {
+  load();
+  show({frame: null, line: [MG_ROAD, MG_ROAD]});
+  const {instance: short} = screen.UNSAFE_getByType(Polyline);
+  show({frame: null, line: [MG_ROAD, AIRPORT]});
+  const {instance: long} = screen.UNSAFE_getByType(Polyline);
+  expect(long !== short).toBe(Platform.OS === 'ios');
 });
