@@ -113,6 +113,26 @@ test(
 );
 
 test(
+  'a long history doesn’t hold up the answer, and is gone after the next ticks',
+  inWorld(async world => {
+    const {uid, call} = await customer(world);
+    const batch = world.db.batch();
+    for (let n = 0; n < 450; n++) {
+      batch.set(world.db.doc(`photos/old${n}`), {ownerId: uid});
+    }
+    await batch.commit();
+
+    expect(await call('deleteAccount')).toEqual({outcome: 'deleted'});
+    expect((await world.server.auth.listUsers()).users).toEqual([]);
+    expect(await world.list('photos')).toHaveLength(250);
+
+    await world.pass(0);
+    await world.pass(0);
+    expect(await everything(world)).not.toContain(uid);
+  }),
+);
+
+test(
   'neither side can delete their account during a trip',
   inWorld(async world => {
     const {rider, driver} = await assignedTrip(world, courier());

@@ -1,9 +1,11 @@
+import {chunk} from 'es-toolkit';
 import type {QueryDocumentSnapshot, WriteBatch} from 'firebase-admin/firestore';
 import {PACES} from '@domain/limits';
 import {nearestTown} from '@domain/places/nearestTown';
 import type {Place} from '@domain/places/place';
 import {profileId, PROVIDER_KINDS} from '@domain/providers/provider';
 import type {CollectionName, Collections} from '@domain/records/collections';
+import {toStored} from '@domain/records/stored';
 import {paceId, type Act} from '../core/pace';
 import type {Server} from '../core/server';
 import {taskId} from '../operator/queue';
@@ -73,32 +75,36 @@ const SHARED: [Link, ((doc: QueryDocumentSnapshot) => object)?][] = [
   [['dues', 'userId']],
 ];
 
-/** Goes on until nothing matches, so `write` must take each document out of the query. */
+/**
+ * Does one page, and says whether there may be more. `write` must take each
+ * document out of the query.
+ */
 async function sweep(
   {db}: Server,
   [name, field]: Link,
   uid: string,
   write: (batch: WriteBatch, doc: QueryDocumentSnapshot) => void,
-): Promise<void> {
-  // Photos are large, and a commit counts the size of what it deletes.
-  const size = name === 'photos' ? 8 : PAGE;
-  const page = db
+): Promise<boolean> {
+  const {docs} = await db
     .collection(name)
     .where(field, '==', uid)
     .select('pickup', 'dropoff')
-    .limit(size);
-  for (
-    let {docs} = await page.get();
-    docs.length > 0;
-    {docs} = await page.get()
-  ) {
+    .limit(PAGE)
+    .get();
+  // Photos are large, and a commit counts the size of what it deletes.
+  const commits = chunk(docs, name === 'photos' ? 8 : PAGE).map(some => {
     const batch = db.batch();
-    docs.forEach(doc => write(batch, doc));
-    await batch.commit();
-  }
+    some.forEach(doc => write(batch, doc));
+    return batch.commit();
+  });
+  await Promise.all(commits);
+  return docs.length === PAGE;
 }
 
-/** Safe to run again after a crash: the user's record, which asks for that, goes last. */
+/**
+ * Erases a page of each kind of record, and leaves a longer history to the next
+ * tick. Safe to run again after a crash: the user's record, which asks for that, goes last.
+ */
 export async function erase(server: Server, uid: string): Promise<void> {
   const {db, auth} = server;
   await auth.deleteUser(uid).catch((error: {code?: string}) => {
@@ -106,7 +112,7 @@ export async function erase(server: Server, uid: string): Promise<void> {
       throw error;
     }
   });
-  await Promise.all([
+  const more = await Promise.all([
     ...PERSONAL.map(link =>
       sweep(server, link, uid, (batch, {ref}) => {
         batch.delete(ref);
@@ -121,6 +127,10 @@ export async function erase(server: Server, uid: string): Promise<void> {
       ),
     ),
   ]);
+  if (more.includes(true)) {
+    await db.doc(`users/${uid}`).update(toStored({dueAt: server.clock()}));
+    return;
+  }
   const last = db.batch();
   const paces = (Object.keys(PACES) as Act[]).map(
     act => `paces/${paceId(act, uid)}`,

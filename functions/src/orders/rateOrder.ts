@@ -3,7 +3,7 @@ import {Refusal} from '@domain/contract/refusal';
 import {profileId} from '@domain/providers/provider';
 import {member} from '../accounts/member';
 import {command} from '../core/atomically';
-import {refreshListings} from '../rentals/listings';
+import {showOwnersRating} from '../rentals/listings';
 import {orderAndSide} from './parties';
 
 export const rateOrder = command<'rateOrder'>(
@@ -41,9 +41,9 @@ export const rateOrder = command<'rateOrder'>(
     );
     if (rated) {
       work.change(name, rated, withStars(rated, stars));
-    }
-    if (side === 'customer' && order.kind === 'owner') {
-      work.after(() => refreshListings(work.server, toUserId));
+      if (side === 'customer' && order.kind === 'owner') {
+        await showOwnersRating(work, toUserId, rated.rating);
+      }
     }
   },
 );

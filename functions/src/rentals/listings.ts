@@ -32,14 +32,26 @@ export async function relist(
   );
 }
 
-/** Follows a change of an owner's name, rating or approval through to each of their cars. */
+const carsOf = (work: Work, ownerId: string): Promise<RentalCar[]> =>
+  work.find('rentalCars', {ownerId}, LIMITS.cars);
+
+/** The step must have read and changed the owner's profile, so that no new car slips past it. */
+export async function showOwnersRating(
+  work: Work,
+  ownerId: string,
+  rating: RentalCar['owner']['rating'],
+): Promise<void> {
+  for (const car of await carsOf(work, ownerId)) {
+    work.change('rentalCars', car, {owner: {...car.owner, rating}});
+  }
+}
+
+/** Follows a change of an owner's name or approval through to each of their cars. */
 export async function refreshListings(
   server: Server,
   ownerId: string,
 ): Promise<void> {
-  const cars = await atomically(server, work =>
-    work.find('rentalCars', {ownerId}, LIMITS.cars),
-  );
+  const cars = await atomically(server, work => carsOf(work, ownerId));
   for (const {id} of cars) {
     await atomically(server, async work => {
       const car = await work.read('rentalCars', id);
