@@ -7,6 +7,9 @@ export interface CellRange {
   to: string;
 }
 
+export const holds = ({from, to}: CellRange, cell: string): boolean =>
+  from <= cell && cell < to;
+
 export const GEOHASH_BITS = 50;
 const HEX_DIGITS = 13;
 

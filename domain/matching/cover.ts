@@ -1,7 +1,7 @@
 import {sumBy} from 'es-toolkit';
 import type {Point} from '../places/geo';
-import type {CellRange} from './cell';
-import type {Pace} from './pace';
+import {holds, type CellRange} from './cell';
+import {slackOf, type Pace} from './pace';
 import {
   canHalve,
   halvesOf,
@@ -14,9 +14,9 @@ import {
 /** Firestore allows a query 30 disjunctions, and 100 filters and orders in all. */
 const MAX_RANGES = 24;
 /** The widest tile, as a share of the radius. */
-const COARSE = 0.7;
+const COARSE = 0.5;
 /** The widest tile beside a crowd, as a share of the step. */
-const FINE = 0.2;
+const FINE = 0.1;
 
 /** Halves the tiles that a circle touches: coarsely, but finely near crowds. */
 export function fitTiles(
@@ -41,29 +41,51 @@ export function fitTiles(
   return fitted;
 }
 
-/** The keys of the tiles within a radius, or the lowest that fit one query. */
-export function rangesOf(tiles: readonly Tile[], radius: number): CellRange[] {
+/**
+ * The keys of the tiles within a radius, or the lowest that fit one query. Each
+ * range is a scan of its own, so two are joined where little unread ground and
+ * nobody already `seen` lies between them.
+ */
+export function rangesOf(
+  tiles: readonly Tile[],
+  radius: number,
+  pace: Pace,
+  seen: readonly string[],
+): CellRange[] {
+  const slack = slackOf(pace, radius);
   const ranges: CellRange[] = [];
-  for (const {from, to} of tiles.filter(tile => tile.distance <= radius)) {
-    const previous = ranges.at(-1);
-    if (previous?.to === from) {
-      previous.to = to;
-    } else {
-      ranges.push({from, to});
+  let skipped = 0;
+  for (const tile of tiles) {
+    if (tile.distance > radius) {
+      skipped += squareMetresOf(tile, (tile.box.south + tile.box.north) / 2);
+      continue;
     }
+    const previous = ranges.at(-1);
+    if (
+      previous &&
+      skipped <= slack &&
+      !seen.some(cell => holds({from: previous.to, to: tile.from}, cell))
+    ) {
+      previous.to = tile.to;
+    } else {
+      ranges.push({from: tile.from, to: tile.to});
+    }
+    skipped = 0;
   }
   return ranges.slice(0, MAX_RANGES);
 }
 
-/** What is left once the tiles within a radius are read up to the key `end`. */
+/** What is left once the ranges are read up to the key `end`. */
 export function unreadAfter(
   tiles: readonly Tile[],
-  radius: number,
+  ranges: readonly CellRange[],
   end: string,
 ): Tile[] {
   return tiles
     .map(tile =>
-      tile.distance <= radius && tile.from < end ? {...tile, from: end} : tile,
+      tile.from < end && ranges.some(range => holds(range, tile.from))
+        ? {...tile, from: end}
+        : tile,
     )
     .filter(tile => tile.from < tile.to);
 }

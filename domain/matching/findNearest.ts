@@ -28,16 +28,18 @@ export async function findNearest<T extends Point & {cell: string}>(
   let bound = search.metres;
   let pace = FIRST_PACE;
   let unread = wholeWorld(search);
+  const seen: string[] = [];
 
-  while (unread.length > 0) {
+  while (unread.some(tile => tile.distance <= bound)) {
     const cleared = Math.min(...unread.map(tile => tile.distance));
     const radius = radiusOf(pace, cleared, bound);
     unread = fitTiles(search, unread, radius, pace);
-    const ranges = rangesOf(unread, radius);
+    const ranges = rangesOf(unread, radius, pace, seen);
     let end = ranges.at(-1)?.to;
     if (end) {
       const page = await scan(ranges, pace.limit);
       for (const found of page) {
+        seen.push(found.cell);
         const metres = metresBetween(point, found);
         if (metres <= bound && accepts(found)) {
           nearest = {found, metres};
@@ -49,13 +51,14 @@ export async function findNearest<T extends Point & {cell: string}>(
         const away = metresBetween(point, cutOffAt);
         const isBeaten = nearest ? away >= bound : away > bound;
         end = isBeaten ? afterSpot(cutOffAt.cell) : afterCell(cutOffAt.cell);
-        pace = slow(pace, cutOffAt, spacingOf(ranges, cutOffAt, page.length));
+        if (nearest || away > bound) {
+ pace = slow(pace, cutOffAt, spacingOf(ranges, cutOffAt, page.length));
+}
       } else {
         pace = quicken(pace);
       }
-      unread = unreadAfter(unread, radius, end);
+      unread = unreadAfter(unread, ranges, end);
     }
-    unread = unread.filter(tile => tile.distance <= bound);
   }
   return nearest;
 }

@@ -3,11 +3,13 @@ import type {Point} from '../places/geo';
 // These numbers trade reads against round trips. None can change the answer.
 const STEP_METRES = {first: 1100, least: 1};
 const LIMIT = {first: 4, likelyLast: 5, closingIn: 2};
-const GROWTH = 1.6;
+const GROWTH = {inTheOpen: 1.6, nearCrowds: 1.1};
 /** A step stretches this far to save a query for the last sliver. */
-const STRETCH = 1.3;
+const STRETCH = 1.2;
 /** A circle with this radius, in spacings, holds about one provider. */
-const SPACINGS = 0.55;
+const SPACINGS = 0.5;
+/** The ground worth reading to save a range, in squares of one step. */
+const SLACK = 2;
 
 /** How boldly the next query reads. */
 export interface Pace {
@@ -28,13 +30,16 @@ export function radiusOf({step}: Pace, cleared: number, bound: number): number {
   return bound - cleared < step * STRETCH ? bound : cleared + step;
 }
 
+/** Square metres outside the circle that a query may take in to join two ranges. */
+export function slackOf({step, crowds}: Pace, radius: number): number {
+  return crowds.length > 1 ? 0 : SLACK * Math.min(step, radius) ** 2;
+}
+
 /** After a page with room to spare. */
 export function quicken({step, limit, crowds}: Pace): Pace {
-  return {
-    step: step * GROWTH,
-    limit: crowds.length === 0 ? LIMIT.likelyLast : limit,
-    crowds,
-  };
+  return crowds.length === 0
+    ? {step: step * GROWTH.inTheOpen, limit: LIMIT.likelyLast, crowds}
+    : {step: step * GROWTH.nearCrowds, limit, crowds};
 }
 
 /**

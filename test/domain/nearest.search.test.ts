@@ -130,6 +130,14 @@ test('steps over providers who tie on one spot', async () => {
   expect(reads).toBeLessThanOrEqual(10);
 });
 
+test('a queue of providers who have all been asked doesn’t slow the search beyond it', async () => {
+  const queue = scatter(BENGALURU, 0.0001, 12, 4);
+  const index = indexOf([...queue, moved(BENGALURU, [1, 0], 0.04)]);
+  const {nearest, reads} = await search(index, BENGALURU, ({id}) => id === 12);
+  expect(nearest?.found.id).toBe(12);
+  expect(reads).toBeLessThanOrEqual(16);
+});
+
 test.each([100, 1000, 10_000])(
   'averages at most ten reads among %i providers',
   async size => {
