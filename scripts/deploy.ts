@@ -1,15 +1,15 @@
 import {execFileSync} from 'node:child_process';
 import {vendors} from '../functions/src/vendors';
 import {bundleFunctions} from './bundleFunctions';
-import {SECRET, unmetNeeds} from './deployNeeds';
+import {unmetNeeds} from './deployNeeds';
 import {run} from './run';
 import {settings} from './settings';
 
 /** Lists the secret's versions, and never reads its value. */
-async function findSecret(project: string) {
+async function findSecret(project: string, name: string) {
   const versions = await run('firebase', [
     'functions:secrets:get',
-    SECRET,
+    name,
     `--project=${project}`,
     '--non-interactive',
   ]);

@@ -40,8 +40,11 @@ function callerOf({auth, rawRequest}: CallableRequest<unknown>): Caller {
 }
 
 function callable(server: Server, name: CallableName): unknown {
-  const secrets =
-    name === 'requestCode' || name === 'verifyCode' ? [SIGN_IN_SECRET] : [];
+  const signsIn = name === 'requestCode' || name === 'verifyCode';
+  const secrets = [
+    ...(signsIn ? [SIGN_IN_SECRET] : []),
+    ...(server.secrets ?? []),
+  ];
   return onCall<unknown>(
     {region: REGION, timeoutSeconds: 30, secrets},
     async request => {
@@ -67,6 +70,7 @@ function trigger(server: Server, name: Watched): unknown {
     region: REGION,
     document: `${name}/{id}`,
     retry: true,
+    secrets: server.secrets ?? [],
   } as const;
   const fields = WATCHED_FIELDS[name];
   if (!fields) {
@@ -105,7 +109,12 @@ export function createFunctions(
   return {
     ...Object.fromEntries([...callables, ...triggers]),
     deadlines: onSchedule(
-      {region: REGION, schedule: '* * * * *', timeoutSeconds: 120},
+      {
+        region: REGION,
+        schedule: '* * * * *',
+        timeoutSeconds: 120,
+        secrets: server.secrets ?? [],
+      },
       async () => {
         await Promise.all([
           // Gives a new project its rates record.

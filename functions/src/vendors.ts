@@ -4,6 +4,8 @@ import type {SmsSender} from './vendors/smsSender';
 export interface Vendors {
   sms?: SmsSender;
   payments?: PaymentGateway;
+  /** The names of their keys in Secret Manager. Each is in `process.env` during a call. */
+  secrets?: string[];
 }
 
 /**

@@ -28,6 +28,16 @@ test("a secret that can't be found comes with the command to set it and Firebase
   ]);
 });
 
+test("a vendor's own secret is looked for too", async () => {
+  const vendors = {...ready.vendors, secrets: ['SMS_KEY', 'GATEWAY_KEY']};
+  const findSecret = async (_, name) =>
+    name === 'GATEWAY_KEY' && Promise.reject(new Error('Not found'));
+
+  expect(await unmetNeeds({...ready, vendors, findSecret})).toEqual([
+    expect.stringContaining('secrets:set GATEWAY_KEY'),
+  ]);
+});
+
 test('a complete set-up needs nothing', async () => {
   expect(await unmetNeeds(ready)).toEqual([]);
 });
