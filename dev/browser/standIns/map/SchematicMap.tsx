@@ -66,10 +66,20 @@ export function SchematicMap(props: MapProps): ReactElement {
 
   useOnMap(leaflet, dark, map => {
     const ground = canvas.current as HTMLCanvasElement;
-    const repaint = (): void => paint(ground, map, dark ? DARK : LIGHT);
+    let next = 0;
+    // A map moves several times as it opens, and only the last is seen.
+    const repaint = (): void => {
+      next ||= requestAnimationFrame(() => {
+        next = 0;
+        paint(ground, map, dark ? DARK : LIGHT);
+      });
+    };
     repaint();
     map.on('move resize', repaint);
-    return () => map.off('move resize', repaint);
+    return () => {
+      cancelAnimationFrame(next);
+      map.off('move resize', repaint);
+    };
   });
 
   useOnMap(leaflet, pins, map => {

@@ -2,7 +2,6 @@ import {once} from 'es-toolkit';
 import {bounds, type Bounds, type Map as LeafletMap} from 'leaflet';
 import {readRow, ROWS, type ListedPlace} from '@domain/places/gazetteer';
 import type {Point} from '@domain/places/geo';
-import {BENGALURU} from '../../../city/bengaluru';
 import type {MapPalette} from './palette';
 
 interface Label extends Point {
@@ -11,7 +10,7 @@ interface Label extends Point {
   fromZoom: number;
 }
 
-const locality = (name: string, {lat, lng}: Point): Label => ({
+const locality = ({name, lat, lng}: ListedPlace): Label => ({
   lat,
   lng,
   text: name.toUpperCase(),
@@ -28,14 +27,11 @@ const town = ({name, lat, lng, population}: ListedPlace): Label => ({
 });
 
 /** Where two would overlap, the earlier one is drawn. */
-const labels = once((): Label[] => [
-  ...ROWS.map(readRow)
-    .filter(place => !(place.town === 'Bengaluru' && place.name in BENGALURU))
-    .map(place =>
-      place.kind === 'town' ? town(place) : locality(place.name, place),
-    ),
-  ...Object.entries(BENGALURU).map(([name, point]) => locality(name, point)),
-]);
+const labels = once((): Label[] =>
+  ROWS.map(readRow).map(place =>
+    place.kind === 'town' ? town(place) : locality(place),
+  ),
+);
 
 /** Keeps a name from under a marker that stands on the same spot. */
 const DROP = 26;
