@@ -7,9 +7,16 @@ const {settings} = require('./scripts/settings');
 const inside = folder =>
   new RegExp(`^${escapeRegExp(join(__dirname, folder) + sep)}`);
 
+// Under NativeWind, every checkout on a computer shares Metro's cache. React Native's
+// default is a full path, which would lead one checkout into another's folder.
+const transformer = {
+  asyncRequireModulePath: 'metro-runtime/src/modules/asyncRequire',
+};
+
 const config = mergeConfig(getDefaultConfig(__dirname), {
-  // Babel writes the settings into the code, so a change must empty the cache.
-  cacheVersion: JSON.stringify(settings),
+  transformer,
+  // Both are written into the code, so a change must empty the cache.
+  cacheVersion: JSON.stringify({settings, transformer}),
   resolver: {blockList: ['android', 'ios', 'build', '.cache'].map(inside)},
 });
 
