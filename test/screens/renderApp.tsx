@@ -69,12 +69,21 @@ export function renderApp(given: Partial<Ports> = {}) {
   return {ports, ...render(<App ports={ports} />)};
 }
 
+/** Firebase signs in once in a test file, so each version's person takes the same id. */
+const savedForOnePerson = (version: string, file: 'scene' | 'phone') =>
+  JSON.parse(
+    JSON.stringify(saved(version, file)).replaceAll(
+      saved(version, 'scene').uid,
+      saved(NEWEST, 'scene').uid,
+    ),
+  );
+
 /** The app of someone who is signed in, with no network, on what that version saved. */
 export async function renderSavedApp(
   given: Partial<Ports> = {},
   version = NEWEST,
 ) {
-  const scene = saved(version, 'scene');
+  const scene = savedForOnePerson(version, 'scene');
   const signIn = {
     uid: scene.uid,
     emailVerified: false,
@@ -89,7 +98,7 @@ export async function renderSavedApp(
     [`firebase:authUser:${FIREBASE_OPTIONS.apiKey}:[DEFAULT]`]:
       JSON.stringify(signIn),
   });
-  const storage = memoryStore(saved(version, 'phone'));
+  const storage = memoryStore(savedForOnePerson(version, 'phone'));
   jest.setSystemTime(scene.now);
   renderApp({
     storage,
