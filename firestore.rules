@@ -48,12 +48,9 @@ service cloud.firestore {
       return isText(value, most) && value.trim().size() > 0;
     }
 
-    function isBetween(value, least, most) {
-      return value is number && value >= least && value <= most;
-    }
-
     function isOnEarth(point) {
-      return isBetween(point.lat, -90, 90) && isBetween(point.lng, -180, 180);
+      return math.abs(point.lat) <= 90
+        && math.abs(point.lng) <= 180;
     }
 
     match /users/{id} {
@@ -106,7 +103,7 @@ service cloud.firestore {
       function isSlot(slot) {
         return hasExactly(slot, ['providerId', 'weekday', 'start', 'end'])
           && isMe(slot.providerId)
-          && slot.weekday is int && isBetween(slot.weekday, 0, 6)
+          && slot.weekday is int && slot.weekday >= 0 && slot.weekday <= 6
           && isMyId(id, string(slot.weekday) + '_[0-5]')
           && isClockTime(slot.start)
           && isClockTime(slot.end);
@@ -118,12 +115,14 @@ service cloud.firestore {
     }
 
     match /locationPings/{id} {
+      // Each of the eight fields is checked below, so counting them shuts out any other.
       function isPing(ping) {
-        return hasExactly(ping, ['orderId', 'providerId', 'customerId', 'lat', 'lng', 'heading', 'at', 'purgeAt'])
+        return ping.size() == 8
           && isMe(ping.providerId)
           && id == ping.orderId + '_' + string(ping.at.toMillis())
           && isOnEarth(ping)
-          && isBetween(ping.heading, 0, 360)
+          && ping.heading >= 0
+          && ping.heading <= 360
           // A time in the future would pin the marker, and hide the provider's silence.
           && ping.at <= request.time + duration.value(1, 'm')
           && ping.purgeAt == ping.at + duration.value(7, 'd');
@@ -131,7 +130,7 @@ service cloud.firestore {
 
       function isOnMyJob(ping) {
         let job = order(ping.orderId);
-        return isMe(job.providerId)
+        return job.providerId == ping.providerId
           && job.customerId == ping.customerId
           && job.kind != 'owner'
           && job.status in ['assigned', 'arrived', 'in_progress'];

@@ -8,6 +8,8 @@ const GROWTH = {inTheOpen: 1.6, nearCrowds: 1.1};
 const STRETCH = 1.2;
 /** A circle with this radius, in spacings, holds about one provider. */
 const SPACINGS = 0.5;
+/** Closing in covers at least this share of the way to the nearest so far. */
+const BISECTION = 0.6;
 /** The ground worth reading to save a range, in squares of one step. */
 const SLACK = 2;
 
@@ -26,13 +28,18 @@ export const FIRST_PACE: Pace = {
   crowds: [],
 };
 
-export function radiusOf({step}: Pace, cleared: number, bound: number): number {
-  return bound - cleared < step * STRETCH ? bound : cleared + step;
+/** Two full pages mean that the providers are bunched, and one of them has been found. */
+const isClosingIn = ({crowds}: Pace): boolean => crowds.length > 1;
+
+export function radiusOf(pace: Pace, cleared: number, bound: number): number {
+  const left = bound - cleared;
+  const step = Math.max(pace.step, isClosingIn(pace) ? left * BISECTION : 0);
+  return left < step * STRETCH ? bound : cleared + step;
 }
 
 /** Square metres outside the circle that a query may take in to join two ranges. */
-export function slackOf({step, crowds}: Pace, radius: number): number {
-  return crowds.length > 1 ? 0 : SLACK * Math.min(step, radius) ** 2;
+export function slackOf(pace: Pace, radius: number): number {
+  return isClosingIn(pace) ? 0 : SLACK * Math.min(pace.step, radius) ** 2;
 }
 
 /** After a page with room to spare. */

@@ -26,7 +26,7 @@ const WHEN_DUE: {[Name in Timed]: Attend<Name>} = {
 const TIMED = Object.keys(WHEN_DUE) as Timed[];
 
 const TICK = SECOND;
-const PAGE = 100;
+export const DUE_AT_ONCE = 100;
 const AFTER_FAULT = 5 * SECOND;
 
 function ifStillDue<Name extends Timed>(
@@ -55,7 +55,7 @@ async function drain<Name extends Timed>(
     .collection(name)
     .where('dueAt', '<=', new Date(server.clock()))
     .orderBy('dueAt')
-    .limit(PAGE);
+    .limit(DUE_AT_ONCE);
   for (let more = true; more;) {
     const {docs} = await due.get();
     await Promise.all(
@@ -69,7 +69,7 @@ async function drain<Name extends Timed>(
         }),
       ),
     );
-    more = docs.length === PAGE;
+    more = docs.length === DUE_AT_ONCE;
   }
 }
 

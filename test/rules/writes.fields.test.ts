@@ -149,9 +149,15 @@ test('a ping is whole, honest about its ids and time, and on its writer’s live
     [
       ping({at: at + 10 * MINUTE}),
       ping({purgeAt: at * 2}),
+      ...['lat', 'lng', 'heading'].flatMap(field =>
+        [361, -181, NaN, '12', null, true].map(bad => ping({[field]: bad})),
+      ),
       ping({lat: 91}),
-      ping({heading: 361}),
-      ping({heading: 'north'}),
+      ping({heading: -1}),
+      ...Object.keys(good).map(field => {
+        const [newPath, fields] = ping({at: at + 2});
+        return [newPath, {...omit(fields, [field]), extra: 1}];
+      }),
       ping({extra: 1}),
       ping({customerId: people.stranger.uid}),
       ping({providerId: people.former.uid}),

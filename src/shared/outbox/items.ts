@@ -10,7 +10,7 @@ interface Bodies {
   message: {text: string};
 }
 
-export type ItemKind = keyof Bodies;
+type ItemKind = keyof Bodies;
 
 /** Something done on the phone that the server has yet to hear of. */
 export type Item<Kind extends ItemKind = ItemKind> = {
