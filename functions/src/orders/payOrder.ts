@@ -43,6 +43,7 @@ async function pay(
   work: Work,
   uid: string,
   {orderId, method, total}: Input<'payOrder'>,
+  onPaid: OnPaid,
 ): Promise<Order> {
   const [order, payment] = await Promise.all([
     orderOf(work, 'customer', uid, orderId),
@@ -71,7 +72,7 @@ async function pay(
     if (!work.server.payments) {
       throw new Refusal('not_set_up', 'Chowk can’t take online payments yet.');
     }
-    await chargeFare(work, order, confirm);
+    await chargeFare(work, order, onPaid);
   } else if (takesCash(order.service)) {
     await confirm(work, order);
   } else {
@@ -95,12 +96,17 @@ function outcomeOf(order: Order): Reply<'payOrder'> {
 }
 
 export const payOrder: Handler<'payOrder'> = async (server, {uid}, input) => {
-  const order = await atomically(server, work => pay(work, uid, input));
   // The gateway's answer is recorded by a step of its own.
-  const asked = order.paymentState === 'charging';
+  let paid: Order | undefined;
+  const onPaid: OnPaid = (work, order) => {
+    work.after(async () => (paid = order));
+    return confirm(work, order);
+  };
+  const order = await atomically(server, work => pay(work, uid, input, onPaid));
+  if (order.paymentState !== 'charging') {
+    return outcomeOf(order);
+  }
   return outcomeOf(
-    asked
-      ? await atomically(server, work => work.need('orders', order.id))
-      : order,
+    paid ?? (await atomically(server, work => work.need('orders', order.id))),
   );
 };
