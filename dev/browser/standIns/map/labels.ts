@@ -2,6 +2,7 @@ import {once} from 'es-toolkit';
 import {bounds, type Bounds, type Map as LeafletMap} from 'leaflet';
 import {readRow, ROWS, type ListedPlace} from '@domain/places/gazetteer';
 import type {Point} from '@domain/places/geo';
+import {BENGALURU} from '../../../city/bengaluru';
 import type {MapPalette} from './palette';
 
 interface Label extends Point {
@@ -10,7 +11,7 @@ interface Label extends Point {
   fromZoom: number;
 }
 
-const locality = ({name, lat, lng}: ListedPlace): Label => ({
+const locality = (name: string, {lat, lng}: Point): Label => ({
   lat,
   lng,
   text: name.toUpperCase(),
@@ -27,11 +28,15 @@ const town = ({name, lat, lng, population}: ListedPlace): Label => ({
 });
 
 /** Where two would overlap, the earlier one is drawn. */
-const labels = once((): Label[] =>
-  ROWS.map(readRow).map(place =>
-    place.kind === 'town' ? town(place) : locality(place),
-  ),
-);
+const labels = once((): Label[] => [
+  ...ROWS.map(readRow)
+    .filter(place => !(place.town === 'Bengaluru' && place.name in BENGALURU))
+    .map(place =>
+      place.kind === 'town' ? town(place) : locality(place.name, place),
+    ),
+  // On the seed's own spots, so that its markers stand clear of these names.
+  ...Object.entries(BENGALURU).map(([name, point]) => locality(name, point)),
+]);
 
 /** Keeps a name from under a marker that stands on the same spot. */
 const DROP = 26;
