@@ -1,6 +1,7 @@
 import {tva} from '@gluestack-ui/utils/nativewind-utils';
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
+import {useCramped} from '../theme/appearance';
 import {Icon} from './Icon';
 import {Text} from './Text';
 
@@ -30,6 +31,7 @@ interface Props {
 }
 
 export function Steps({steps, current, across}: Props): ReactNode {
+  const cramped = useCramped();
   return (
     <View
       role="list"
@@ -48,9 +50,11 @@ export function Steps({steps, current, across}: Props): ReactNode {
         return across ? (
           <View key={label} {...item} className="shrink grow gap-1.5">
             <View className={track({reached, class: 'h-1.5'})} />
-            <Text variant="small" tone={tone} className="text-center">
-              {label}
-            </Text>
+            {(!cramped || index === Math.min(current, steps.length - 1)) && (
+              <Text variant="small" tone={tone} className="text-center">
+                {label}
+              </Text>
+            )}
           </View>
         ) : (
           <View key={label} {...item} className="flex-row gap-3">
