@@ -86,13 +86,16 @@ test('a driver’s deletion is refused during a trip, then waits for the payout'
   const {page} = await openPhone(driver);
   await button(page, 'Back').click();
   await openProfile(page);
-  await askToDelete(page);
-  await expect(page.getByRole('alert')).toContainText(
-    'You have an active taxi order.',
+  await button(page, 'Delete account').click();
+  await expect(page.getByRole('dialog')).toContainText(
+    'once your taxi order has ended',
   );
+  await button(page, 'View order').click();
+  await expect(button(page, 'Completed')).toBeVisible();
+  await button(page, 'Back').click();
 
   await orders.advance(driver, orderId, 'completed');
-  await button(page, 'Delete for good').click();
+  await askToDelete(page);
   await expect(page.getByText('Waiting to be deleted')).toBeVisible();
   await button(page, 'Keep my account').click();
   await expect(page.getByText('Waiting to be deleted')).toBeHidden();

@@ -3,14 +3,14 @@ import type {User} from '@domain/accounts/user';
 import {counted} from '@domain/words';
 import {signOut, useUnsentCount} from '@/entities/account/model/signOut';
 import {useCurrentJob} from '@/entities/order/model/jobProgress';
-import {useOnline} from '@/shared/connectivity/connectivity';
 import {Card} from '@/shared/ui/Card';
 import {ConfirmSheet} from '@/shared/ui/ConfirmSheet';
 import {Divider} from '@/shared/ui/Divider';
 import {Notice} from '@/shared/ui/Notice';
 import {Row} from '@/shared/ui/Row';
 import {Section} from '@/shared/ui/Section';
-import {deleteAccount, keepAccount} from '../model/deletion';
+import {keepAccount} from '../model/deletion';
+import {DeleteAccount} from './DeleteAccount';
 
 function SignOut(): ReactNode {
   const [asking, setAsking] = useState(false);
@@ -41,32 +41,6 @@ function SignOut(): ReactNode {
           />
         )}
       </ConfirmSheet>
-    </>
-  );
-}
-
-function DeleteAccount(): ReactNode {
-  const [asking, setAsking] = useState(false);
-  const online = useOnline();
-  return (
-    <>
-      <Row
-        icon="delete-outline"
-        tone="danger"
-        title="Delete account"
-        onPress={() => setAsking(true)}
-      />
-      <ConfirmSheet
-        open={asking}
-        onClose={() => setAsking(false)}
-        icon="delete-outline"
-        tone="danger"
-        title="Delete your account?"
-        message="Your name, number, places, photos and listings are removed for good. Other people’s receipts keep only the city."
-        confirmLabel="Delete for good"
-        disabled={!online}
-        onConfirm={deleteAccount}
-      />
     </>
   );
 }
