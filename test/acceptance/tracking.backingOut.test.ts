@@ -1,5 +1,5 @@
 import {MINUTE} from '@domain/time';
-import {button, shown} from './support/locators';
+import {button, shown, tap} from './support/locators';
 import {expect, test} from './support/test';
 import {gateway, operator} from './support/world';
 
@@ -37,7 +37,8 @@ test('check 10: cancelling an assigned taxi shows a 10% fee, and five taps make 
   ]);
 });
 
-test('when the driver backs out, the customer is told, may cancel free, and gets the next driver', async ({
+test('when the driver backs out, the customer is told, may cancel free, and gets the next driver, who reports a no-show', async ({
+  area,
   people,
   orders,
   openPhone,
@@ -71,6 +72,22 @@ test('when the driver backs out, the customer is told, may cancel free, and gets
     page.getByRole('dialog'),
     'an offer to cancel free that no longer holds',
   ).toBeHidden();
+
+  await orders.advance(sunil.at(Date.now() - 11 * MINUTE), orderId, 'arrived');
+  const waiting = await openPhone(sunil);
+  await orders.ping(orderId, area.pickup);
+  await tap(waiting.page, 'Help with this job');
+  await button(waiting.page, /^Report a no-show/).click();
+  await tap(waiting.page, 'Report a no-show');
+  await expect(
+    shown(waiting.page, 'You reported that the customer didn’t come.'),
+  ).toBeVisible();
+  await expect(
+    shown(page, 'Your driver waited at the pick-up, and nobody came.'),
+  ).toBeVisible();
+  await expect(
+    shown(page, 'A 10% cancellation fee of ₹13.95 was charged.'),
+  ).toBeVisible();
 });
 
 test('after ten silent minutes the customer may cancel free or search again', async ({
