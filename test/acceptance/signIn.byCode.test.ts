@@ -1,6 +1,7 @@
 import {formatPhone} from '@domain/input/phone';
 import {askForCode} from './support/account';
 import {expect, test} from './support/test';
+import {onlineSwitch} from './support/work';
 import {operator, sms} from './support/world';
 
 test('check 1: a new number signs in, and Home has four tiles and no orders', async ({
@@ -75,11 +76,11 @@ test(
   },
 );
 
-test('with the server out of reach, each step of sign-in offers Retry', async ({
+test('with the server out of reach, each step of sign-in offers Retry, and a driver lands on their own Home', async ({
   people,
   openPhone,
 }) => {
-  const number = await people.newNumber();
+  const {phone: number} = await people.driver();
   const phone = await openPhone();
   const {page} = phone;
   async function failThenRetry(step: () => Promise<void>) {
@@ -91,10 +92,12 @@ test('with the server out of reach, each step of sign-in offers Retry', async ({
   }
 
   await failThenRetry(() => askForCode(page, number));
-  const code = await sms.code(number);
   await expect(page.getByText('Enter your code')).toBeVisible();
-  await failThenRetry(() => page.getByLabel('Six-digit code').fill(code));
-  await expect(page.getByText('Welcome to Chowk')).toBeVisible();
+  const [message] = await sms.inbox(number);
+  await failThenRetry(() =>
+    page.getByLabel('Six-digit code').fill(message!.text),
+  );
+  await expect(onlineSwitch(page)).toBeEnabled();
 });
 
 test('after a restart the customer is still signed in, with the same order', async ({

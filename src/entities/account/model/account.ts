@@ -1,4 +1,5 @@
 import type {Role, User} from '@domain/accounts/user';
+import {PROVIDER_KINDS, type ProviderKind} from '@domain/providers/provider';
 import {keptStore} from '@/shared/storage/keptStore';
 
 interface Account {
@@ -26,4 +27,18 @@ export const useRole = (): Role => useAccount(({role}) => role);
 
 export function switchRole(role: Role): void {
   useAccount.setState({role});
+}
+
+export const earningRoleAmong = (roles: readonly Role[]): ProviderKind | null =>
+  PROVIDER_KINDS.find(kind => roles.includes(kind)) ?? null;
+
+/** Someone who earns with Chowk signs in to their work, and not to booking. */
+export function receiveUser(user: User): void {
+  useAccount.setState(({user: known, role}) => ({
+    user,
+    role:
+      known || role !== 'customer'
+        ? role
+        : (earningRoleAmong(user.roles) ?? role),
+  }));
 }

@@ -13,7 +13,7 @@ import {stopAll, watchDoc, type Stop} from '@/shared/firebase/listen';
 import {outbox} from '@/shared/outbox/outbox';
 import {runWhile} from '@/shared/storage/runWhile';
 import {watchSignIn} from '../api/auth';
-import {useAccount} from './account';
+import {receiveUser, useAccount} from './account';
 import {forgetAccount, signOut} from './signOut';
 
 function askTheTime(): void {
@@ -44,9 +44,7 @@ function serve(uid: string): Stop {
     }
   });
   return stopAll(
-    watchDoc('users', uid, user =>
-      user ? useAccount.setState({user}) : signOut(),
-    ),
+    watchDoc('users', uid, user => (user ? receiveUser(user) : signOut())),
     watchOrders(uid),
     watchProvider(uid),
     whenBackOnline(outbox.flush),

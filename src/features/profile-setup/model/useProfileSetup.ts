@@ -1,6 +1,6 @@
 import type {Role} from '@domain/accounts/user';
 import {profileForm} from '@domain/contract/forms';
-import {PROVIDER_KINDS} from '@domain/providers/provider';
+import {earningRoleAmong} from '@/entities/account/model/account';
 import {useSchemaForm, type SchemaForm} from '@/shared/actions/useSchemaForm';
 import {call} from '@/shared/firebase/call';
 import {firstOnboarding} from './useFirstOnboarding';
@@ -17,9 +17,7 @@ export const useProfileSetup = (): SchemaForm<Values> =>
     schema: profileForm,
     defaultValues: BLANK,
     onSubmit(profile) {
-      firstOnboarding.setState({
-        kind: PROVIDER_KINDS.find(kind => profile.roles.includes(kind)) ?? null,
-      });
+      firstOnboarding.setState({kind: earningRoleAmong(profile.roles)});
       return call('setUpProfile', profile);
     },
   });
