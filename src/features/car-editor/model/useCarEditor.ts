@@ -4,9 +4,9 @@ import {useController} from 'react-hook-form';
 import {CALLABLES, type Input} from '@domain/contract/callables';
 import {carName} from '@domain/rentals/car';
 import {useCarPhotos, type CarPhotos} from '@/entities/car/model/useCarPhotos';
+import {useOwnCars} from '@/entities/car/model/useOwnCars';
 import {useSchemaForm, type SchemaForm} from '@/shared/actions/useSchemaForm';
 import {call} from '@/shared/firebase/call';
-import {useLiveDoc} from '@/shared/firebase/useLive';
 import {useDraftOf, type Draft} from '@/shared/storage/useDraftOf';
 import {toast} from '@/shared/ui/toast';
 import {
@@ -53,16 +53,14 @@ export function useCarEditor(saved?: SavedCar): CarEditor {
   const photos = useCarPhotos(useController({control, name: 'photoKeys'}), {
     purpose: 'car',
   });
-  const twin = useLiveDoc(
-    'rentalCars',
-    !saved && draft.restored ? draft.store.getState().carId : null,
-  );
+  const {carId} = draft.store.getState();
+  const isStored = !!useOwnCars().data?.some(({id}) => id === carId);
 
   return {
     ...editor,
     draft,
     photos,
-    savedUnawares: !!twin.data && !editor.busy,
+    savedUnawares: !saved && draft.restored && isStored && !editor.busy,
     error: editor.error ?? (isSubmitted ? faultsLine(errors) : null),
   };
 }
