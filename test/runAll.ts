@@ -21,8 +21,6 @@ interface Step {
   runner?: {args(report: string): string[]; count(report: string): Count};
   /** Which ports it takes. The first are left to a running `npm run dev`. */
   stack?: number;
-  /** Which third of the browser tests it runs. */
-  shard?: number;
 }
 
 const RESULTS = path.join(ROOT, 'build/test');
@@ -51,13 +49,7 @@ const PLAYWRIGHT: Step['runner'] = {
 
 /** Lanes run side by side, and the steps of each in turn. */
 const LANES: Step[][] = [
-  // The Firestore emulator slows with every page that it has served, so each third gets a new one.
-  [1, 4, 1].map((stack, n) => ({
-    script: 'test:acceptance',
-    runner: PLAYWRIGHT,
-    stack,
-    shard: n + 1,
-  })),
+  [{script: 'test:acceptance', runner: PLAYWRIGHT, stack: 1}],
   [
     {script: 'test:unit', runner: JEST},
     {script: 'test:functions', runner: JEST, stack: 2},
@@ -71,21 +63,14 @@ const LANES: Step[][] = [
 const totals = ({passed, failed}: Count) =>
   `${passed} passed, ${failed} failed`;
 
-async function run({script, runner, stack = 0, shard}: Step) {
-  const name = shard ? `${script}-${shard}` : script;
-  const files = path.join(RESULTS, name.replace('test:', ''));
+async function run({script, runner, stack = 0}: Step) {
+  const files = path.join(RESULTS, script.replace('test:', ''));
   const [logFile, report] = [`${files}.log`, `${files}.json`];
   const startedAt = Date.now();
   const log = await open(logFile, 'w');
   const child = spawn(
     'npm',
-    [
-      'run',
-      script,
-      '--',
-      ...(runner?.args(report) ?? []),
-      ...(shard ? [`--shard=${shard}/3`] : []),
-    ],
+    ['run', script, '--', ...(runner?.args(report) ?? [])],
     {
       env: {
         ...process.env,
@@ -110,7 +95,7 @@ async function run({script, runner, stack = 0, shard}: Step) {
     failed: Math.max(counted?.failed ?? 0, Number(!ok)),
   };
   const seconds = `${Math.round((Date.now() - startedAt) / 1000)} s`;
-  const line = `${count.failed ? 'FAIL' : 'ok  '} ${name.padEnd(18)} ${seconds.padStart(6)}  ${totals(count)}`;
+  const line = `${count.failed ? 'FAIL' : 'ok  '} ${script.padEnd(18)} ${seconds.padStart(6)}  ${totals(count)}`;
   console.log(
     count.failed ? `${await readFile(logFile, 'utf8')}\n${line}` : line,
   );

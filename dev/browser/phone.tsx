@@ -1,8 +1,6 @@
-import {createRoot} from 'react-dom/client';
 import {App} from '@/app/App';
 import {createBrowserPorts} from './browserPorts';
 import './phone.css';
+import {screen} from './screen';
 
-createRoot(document.getElementById('root') as HTMLElement).render(
-  <App ports={createBrowserPorts()} />,
-);
+screen.render(<App ports={createBrowserPorts()} />);

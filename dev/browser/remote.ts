@@ -1,10 +1,11 @@
 import {signInWithCustomToken} from 'firebase/auth';
-import {disableNetwork} from 'firebase/firestore';
 import {switchRole, useAccount} from '@/entities/account/model/account';
 import {signOut} from '@/entities/account/model/signOut';
+import {probeStream} from '@/shared/firebase/streams';
 import {useAppearance} from '@/shared/theme/appearance';
 import type {Role} from '@domain/accounts/user';
 import {askDesk} from '../desk/client';
+import {screen} from './screen';
 import {started} from './standIns/backend';
 import {device} from './standIns/device';
 import {driveTo, placeAt, setMocked} from './standIns/gps';
@@ -40,6 +41,12 @@ async function driveToNextStop(seconds = DRIVE_SECONDS): Promise<void> {
   driveTo(stop, seconds);
 }
 
+/** Closes the app, and waits until Firestore has heard that its listeners are gone. */
+async function hangUp(): Promise<void> {
+  screen.unmount();
+  await probeStream();
+}
+
 /** How the panel and the tests work a phone from outside its screen. */
 export const remote = {
   started,
@@ -47,7 +54,7 @@ export const remote = {
   account: useAccount,
   appearance: useAppearance,
   signInAs,
-  hangUp: (): Promise<void> => started.then(({db}) => disableNetwork(db)),
+  hangUp,
   setNetwork,
   placeAt,
   setMocked,

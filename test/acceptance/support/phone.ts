@@ -1,9 +1,11 @@
 import {randomUUID} from 'node:crypto';
 import {AxeBuilder} from '@axe-core/playwright';
 import {expect, type Browser, type Page} from '@playwright/test';
+import {delay} from 'es-toolkit';
 import type {TextSize} from '@/shared/theme/appearance';
 import type {Role} from '@domain/accounts/user';
 import type {Point} from '@domain/places/geo';
+import {SECOND} from '@domain/time';
 import {phonePath} from '../../../dev/browser/phoneAddress';
 import type {Remote} from '../../../dev/browser/remote';
 import type {DeviceState} from '../../../dev/browser/standIns/device';
@@ -77,9 +79,10 @@ export class Phone {
 
   async switchOff() {
     // The emulator would go on running a vanished page's queries at every write.
-    await Promise.allSettled([
-      this.page.waitForResponse(/TYPE=terminate/, {timeout: 1000}),
-      this.page.evaluate(() => void window.remote.hangUp()),
+    // With the network cut there is no answer to wait for.
+    await Promise.race([
+      this.page.evaluate(() => window.remote.hangUp()),
+      delay(SECOND),
     ]);
     await this.page.context().close();
     await askDesk('closeLink', this.id);
