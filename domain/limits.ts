@@ -23,6 +23,7 @@ export const LIMITS = {
   slotsPerDay: 6,
   cars: 20,
   carPhotos: 6,
+  carFromCityKm: 40,
   requestsPerCar: 50,
   rentalDays: 90,
   rentalDaysAhead: 365,

@@ -8,7 +8,7 @@ export interface Town extends Point {
   label: string;
 }
 
-function townByLabel(label: string): Town | null {
+export function townByLabel(label: string): Town | null {
   const [name = ''] = label.split(',');
   const town = ROWS.filter(row => row.startsWith(name))
     .map(readRow)
@@ -17,9 +17,6 @@ function townByLabel(label: string): Town | null {
     ? {name, state: town.state, label, lat: town.lat, lng: town.lng}
     : null;
 }
-
-export const isCityLabel = (label: string): boolean =>
-  townByLabel(label) !== null;
 
 /** The town that a listed place is, lies in or serves. */
 export function townOf({town, state}: ListedPlace): Town {

@@ -7,7 +7,7 @@ import {
   searchTowns,
   wordsBefore,
 } from '@domain/places/searchPlaces';
-import {isCityLabel} from '@domain/places/towns';
+import {townByLabel} from '@domain/places/towns';
 
 describe.each([
   [
@@ -110,7 +110,7 @@ test('only a town with its state is a city for rentals', () => {
     'Pune, Bihar',
     '',
   ];
-  expect(labels.filter(isCityLabel)).toEqual(['Aurangabad, Bihar']);
+  expect(labels.filter(townByLabel)).toEqual(['Aurangabad, Bihar']);
   expect(searchTowns('Yelahanka')[0].label).toBe('Bengaluru, Karnataka');
 });
 

@@ -200,3 +200,28 @@ test(
     ]).toEqual([null, null]);
   }),
 );
+
+test(
+  'a car is listed only under its own town or a city close by',
+  inWorld(async world => {
+    const lender = await owner(world);
+    const save = (point, city = lender.car.city) =>
+      lender.call('saveCar', {
+        ...lender.car,
+        city,
+        place: {...lender.car.place, ...point},
+      });
+    const bandra = {lat: 19.06, lng: 72.83};
+    const bengaluruAirport = {lat: 13.2, lng: 77.71};
+    const desert = {lat: 26.8, lng: 70.3};
+
+    expect(await refusalOf(save(bandra))).toMatch(
+      /over 40 km from this city. Choose Mumbai, Maharashtra/,
+    );
+    expect(await refusalOf(save(bandra, 'Mumbai'))).toMatch(/from the list/);
+    await save(bengaluruAirport);
+    await save(desert, 'Jaisalmer, Rajasthan');
+    await save(bandra, 'Mumbai, Maharashtra');
+    expect(await lender.listing()).toMatchObject({city: 'Mumbai, Maharashtra'});
+  }),
+);

@@ -1,9 +1,9 @@
 import {intersection, uniq} from 'es-toolkit';
 import {Refusal} from '@domain/contract/refusal';
 import {LIMITS} from '@domain/limits';
-import {isCityLabel} from '@domain/places/towns';
 import {profileId} from '@domain/providers/provider';
 import type {RentalCar} from '@domain/rentals/car';
+import {cityProblem} from '@domain/rentals/city';
 import {dayOf, formatDay} from '@domain/time';
 import {namedMember} from '../accounts/member';
 import {command} from '../core/atomically';
@@ -51,8 +51,9 @@ async function checkMayList(work: Work, uid: string): Promise<void> {
 
 export const saveCar = command<'saveCar'>(
   async (work, uid, {carId, plate, place, ...form}) => {
-    if (!isCityLabel(form.city)) {
-      throw new Refusal('invalid', 'Choose the city from the list.', 'city');
+    const wrongCity = cityProblem(form.city, place);
+    if (wrongCity) {
+      throw new Refusal('invalid', wrongCity, 'city');
     }
     const [before] = await Promise.all([
       ownCar(work, uid, carId),
