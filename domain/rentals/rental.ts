@@ -14,6 +14,10 @@ export type Rental = Order &
 export const isRental = (order: Order): order is Rental =>
   order.service === 'rental';
 
+/** Its owner declined, cancelled or never answered it, or let the car to someone else. */
+export const wasLetDown = ({status, ending}: Rental): boolean =>
+  status === 'no_provider' || ending === 'by_owner' || ending === 'unavailable';
+
 export const answerBy = (request: Rental): Instant =>
   request.search?.endsAt ?? request.scheduledAt;
 

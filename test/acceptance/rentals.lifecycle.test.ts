@@ -105,8 +105,21 @@ test('one rental goes from listing to payout through the screens', async ({
   expect(await operator.find('payouts', {providerId: meera.uid})).toMatchObject(
     [{amount: 3840_00, status: 'pending'}],
   );
-  await button(renter.page, 'Find another car').click();
-  await expect(carCards(renter.page)).toContainText('4.0');
+
+  await test.step('the renter books the same car again in three taps', async () => {
+    await button(renter.page, 'Book again').click();
+    await expect(heading(renter.page, 'Car details')).toBeVisible();
+    await expect(shown(renter.page, '4.0')).toBeVisible();
+    await requestAndPay(renter.page, '₹4,800');
+  });
+
+  await test.step('once declined, they are shown the town’s cars', async () => {
+    await openMenuItem(owner.page, 'Requests');
+    await button(owner.page, 'Decline').click();
+    await button(owner.page, 'Decline request').click();
+    await button(renter.page, 'Find another car').click();
+    await expect(carCards(renter.page)).toContainText('₹4,800 for 2 days');
+  });
 });
 
 test('a declined request is refunded, and cancelling an approved one shows its fee first', async ({

@@ -54,7 +54,8 @@ export function useCustomerHome(): CustomerHome {
     recent,
     toRate: active.length === 0 ? toRate : null,
     book: service => navigation.navigate(FORMS[service]),
-    bookAgain: async order => navigation.navigate(await draftFromOrder(order)),
+    bookAgain: async order =>
+      navigation.navigate(...(await draftFromOrder(order))),
     seeAll: () => navigation.navigate('Main', {screen: 'Orders'}),
   };
 }

@@ -21,8 +21,8 @@ export function NeverBooked({order}: {order: Order}): ReactNode {
   const {detail} = statusWords(order, 'customer', serverNow());
 
   async function bookAgain(): Promise<void> {
-    const name = await draftFromOrder(order);
-    navigation.reset({index: 1, routes: [{name: 'Main'}, {name}]});
+    const [name, params] = await draftFromOrder(order);
+    navigation.reset({index: 1, routes: [{name: 'Main'}, {name, params}]});
   }
 
   return (

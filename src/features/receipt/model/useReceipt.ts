@@ -40,7 +40,8 @@ export function useReceipt(stored: Order): Receipt {
     reports: orderBy(reports.data ?? [], ['createdAt'], ['desc']),
     share: () =>
       ports().handset.shareText('Chowk receipt', receiptText(order, side)),
-    bookAgain: async () => navigation.navigate(await draftFromOrder(order)),
+    bookAgain: async () =>
+      navigation.navigate(...(await draftFromOrder(order))),
     open: screen => navigation.navigate(screen, {orderId: order.id}),
   };
 }

@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ComponentProps} from 'react';
 import {otherSide} from '@domain/orders/order';
-import type {Rental} from '@domain/rentals/rental';
+import {wasLetDown, type Rental} from '@domain/rentals/rental';
 import {useSharedContacts} from '@/entities/order/model/contacts';
 import {draftFromOrder} from '@/entities/order/model/draftFromOrder';
 import {sideName} from '@/entities/order/model/partyWords';
@@ -34,8 +34,8 @@ export function useNextStep(
   }
   if (!rental.open) {
     return {
-      label: 'Find another car',
-      onPress: async () => navigate(await draftFromOrder(rental)),
+      label: wasLetDown(rental) ? 'Find another car' : 'Book again',
+      onPress: async () => navigate(...(await draftFromOrder(rental))),
     };
   }
   return phone

@@ -22,7 +22,7 @@ export function useRebook(order: Order): Action {
   const {total, payMethod: method} = order;
 
   async function openForm(): Promise<void> {
-    navigation.replace(await draftFromOrder(order));
+    navigation.replace(...(await draftFromOrder(order)));
   }
 
   async function repeat(): Promise<void> {
@@ -41,7 +41,7 @@ export function useRebook(order: Order): Action {
         throw error;
       }
       toast(error.message);
-      navigation.replace(form);
+      navigation.replace(...form);
     }
   }
 
