@@ -85,18 +85,20 @@ export const carForm = yup.object({
     'Enter the make, such as Maruti Suzuki.',
   ),
   model: text(TEXT_LIMITS.title).required('Enter the model, such as Swift.'),
-  year: whole(0, 9999).test(
-    'built',
-    'Enter the year it was made, from 1990 on.',
-    (year, {options}) => {
-      const today = dayOf((options.context as SchemaContext).now());
-      return year >= 1990 && year <= parseInt(today, 10);
-    },
-  ),
-  category: choice(CAR_CATEGORIES),
+  year: whole(0, 9999)
+    .typeError('Enter a year, such as 2022.')
+    .test(
+      'built',
+      'Enter the year it was made, from 1990 on.',
+      (year, {options}) => {
+        const today = dayOf((options.context as SchemaContext).now());
+        return year >= 1990 && year <= parseInt(today, 10);
+      },
+    ),
+  category: choice(CAR_CATEGORIES, 'Choose the kind of car.'),
   seats: whole(CAR_SEATS.least, CAR_SEATS.most),
-  transmission: choice(TRANSMISSIONS),
-  fuel: choice(FUELS),
+  transmission: choice(TRANSMISSIONS, 'Choose manual or automatic.'),
+  fuel: choice(FUELS, 'Choose what it runs on.'),
   dailyRate: money(100_00, 1_00_000_00),
   plate: typed(parsePlate),
   photoKeys,

@@ -101,10 +101,13 @@ test('a date blocked on a phone in Los Angeles is that date for everyone', async
 }) => {
   const owner = await people.owner();
   const carId = await people.car(owner);
+  const renter = await people.customer();
+  await requestCar(renter, carId, tenToTen(june(10), june(12)));
   const abroad = await openPhone(owner, {timeZone: 'America/Los_Angeles'});
   await openMenuItem(abroad.page, 'Vehicles');
   await button(abroad.page, 'Edit or block dates').click();
   await tapDays(abroad.page, june(10));
+  await expect(shown(abroad.page, 'Saving declines 1 request')).toBeVisible();
   await button(abroad.page, 'Save').click();
   await expect
     .poll(() => operator.read('rentalCars', carId))

@@ -1,5 +1,6 @@
 import {button, openMenuItem, shown, textbox} from './support/locators';
 import {threeCarPictures} from './support/pictures';
+import {pickCity} from './support/places';
 import {
   browse,
   calendarDay,
@@ -96,6 +97,7 @@ test('bad input in a listing is explained, and loses no typing or photo', async 
 });
 
 test('an owner edits, pauses and deletes a car, and its booking stays as agreed', async ({
+  area,
   people,
   openPhone,
 }) => {
@@ -109,6 +111,8 @@ test('an owner edits, pauses and deletes a car, and its booking stays as agreed'
     tenToTen(june(1), june(3)),
   );
   await owner.call('approveRental', {orderId});
+  // Version 1.0 took any city, wherever the car stood.
+  await operator.db.doc(`rentalCars/${carId}`).update({city: 'Leh, Ladakh'});
   const phone = await openPhone(owner);
   const {page} = phone;
 
@@ -117,6 +121,10 @@ test('an owner edits, pauses and deletes a car, and its booking stays as agreed'
   await button(page, 'Make photo 2 the cover').click();
   await textbox(page, 'Daily rate').fill('1800');
   await expect(await calendarDay(page, june(2))).toBeDisabled();
+  await expect(shown(page, `Choose ${area.town.label}, or`)).toBeVisible();
+  await button(page, 'Save').click();
+  await expect(shown(page, 'Please check: city.')).toBeVisible();
+  await pickCity(page, 'City', area.town);
   await button(page, 'Save').click();
   await expect(shown(page, '₹1,800 a day')).toBeVisible();
   expect((await car()).photoKeys).toEqual([second, first]);

@@ -1,9 +1,10 @@
 import {difference, xor} from 'es-toolkit';
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
-import {rentableDays} from '@domain/rentals/period';
-import type {Day} from '@domain/time';
+import type {RentalCar} from '@domain/rentals/car';
+import {isFreeDuring, rentableDays} from '@domain/rentals/period';
 import {counted} from '@domain/words';
+import {useOwnersRentals} from '@/entities/car/model/useOwnersRentals';
 import {serverNow} from '@/shared/clock/serverClock';
 import {Button} from '@/shared/ui/Button';
 import {Calendar} from '@/shared/ui/Calendar';
@@ -19,13 +20,21 @@ const RENTED_HINT = `${HINT} Those crossed out are rented.`;
 
 interface Props {
   control: CarControl;
-  rented: Day[];
+  /** As it was last saved. */
+  car?: RentalCar;
 }
 
-export function BlockedDates({control, rented}: Props): ReactNode {
+export function BlockedDates({control, car}: Props): ReactNode {
   const {value, onChange, ...field} = useCarField(control, 'blockedDates');
+  const {requests} = useOwnersRentals();
+  const rented = car?.rentedDates ?? [];
   const bounds = rentableDays(serverNow());
   const blocked = difference(value, rented).filter(day => day >= bounds.min);
+  const declined = requests.filter(
+    request =>
+      request.rentalCarId === car?.id &&
+      !isFreeDuring({...car, blockedDates: blocked}, request),
+  );
   return (
     <Field {...field} hideLabel hint={rented.length > 0 ? RENTED_HINT : HINT}>
       <CalendarCard>
@@ -35,18 +44,27 @@ export function BlockedDates({control, rented}: Props): ReactNode {
           unavailable={rented}
           onPick={day => onChange(xor(blocked, [day]).sort())}
         />
-        <Divider />
-        <View className="flex-row items-center pl-4 pr-2">
-          <Text variant="label" className="flex-1">
-            {counted(blocked.length, 'date')} blocked
+        {blocked.length > 0 && (
+          <>
+            <Divider />
+            <View className="flex-row items-center pl-4 pr-2">
+              <Text variant="label" className="flex-1">
+                {counted(blocked.length, 'date')} blocked
+              </Text>
+              <Button
+                variant="link"
+                label="Unblock all"
+                onPress={() => onChange([])}
+              />
+            </View>
+          </>
+        )}
+        {declined.length > 0 && (
+          <Text variant="caption" tone="warning" className="px-4 pb-2">
+            Saving declines {counted(declined.length, 'request')} for these
+            dates.
           </Text>
-          <Button
-            variant="link"
-            label="Unblock all"
-            disabled={blocked.length === 0}
-            onPress={() => onChange([])}
-          />
-        </View>
+        )}
       </CalendarCard>
     </Field>
   );

@@ -1,9 +1,11 @@
 import type {ReactNode} from 'react';
 import {LIMITS} from '@domain/limits';
+import {carName} from '@domain/rentals/car';
 import {SubmitBar} from '@/entities/car/ui/SubmitBar';
 import {PhotoField} from '@/entities/photo/ui/PhotoField';
 import {Screen} from '@/shared/ui/Screen';
 import {Section} from '@/shared/ui/Section';
+import {Text} from '@/shared/ui/Text';
 import type {SavedCar} from '../model/carDraft';
 import {LABELS} from '../model/labels';
 import {useCarEditor} from '../model/useCarEditor';
@@ -17,6 +19,12 @@ export function CarForm({saved}: {saved?: SavedCar}): ReactNode {
   const {form, draft, photos, submit, busy, error, savedUnawares} =
     useCarEditor(saved);
   const {control} = form;
+  // An owner comes back to a saved car most often for its dates, so there they go first.
+  const dates = (
+    <Section title={LABELS.blockedDates}>
+      <BlockedDates control={control} car={saved?.car} />
+    </Section>
+  );
   return (
     <Screen
       footer={
@@ -30,6 +38,14 @@ export function CarForm({saved}: {saved?: SavedCar}): ReactNode {
       }>
       {draft.restored && (
         <RestoredDraft saved={savedUnawares} onDiscard={draft.discard} />
+      )}
+      {saved && (
+        <>
+          <Text variant="heading" numberOfLines={1}>
+            {carName(saved.car)}
+          </Text>
+          {dates}
+        </>
       )}
       <Section title={LABELS.photoKeys}>
         <PhotoField
@@ -49,9 +65,7 @@ export function CarForm({saved}: {saved?: SavedCar}): ReactNode {
       <Section title="Where renters collect it">
         <PlaceFields control={control} />
       </Section>
-      <Section title={LABELS.blockedDates}>
-        <BlockedDates control={control} rented={saved?.car.rentedDates ?? []} />
-      </Section>
+      {!saved && dates}
     </Screen>
   );
 }
