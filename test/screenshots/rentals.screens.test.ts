@@ -3,6 +3,7 @@ import {radio} from '../acceptance/support/locators';
 import {threeCarPictures} from '../acceptance/support/pictures';
 import {pickCity} from '../acceptance/support/places';
 import {test} from '../acceptance/support/test';
+import {operator} from '../acceptance/support/world';
 import {albumOf} from './support/album';
 import {LONG_CUSTOMER, LONG_PROVIDER} from './support/longNames';
 
@@ -33,28 +34,43 @@ test('renting a car', async ({area, people, openPhone}) => {
     () => tap('Back'),
   );
 
-  await people.car(owner);
+  const carId = await people.car(owner);
   await people.car(owner, LONG_CAR);
   await shoot('cars', LONG_CAR.model);
   await tap(/^Price:/);
   await shootSheet('cars-filter');
   await tap(/^Dates and times:/);
   await shootSheet('picker-period');
-  await tap(new RegExp(LONG_CAR.model));
+  await tap(/Maruti Suzuki Swift/);
+  await owner.call('setCarActive', {carId, active: false});
+  await shoot('car-gone', 'no longer listed');
+  await tap('See other cars', new RegExp(LONG_CAR.model));
   await shoot('car', 'Good to know');
   await tap('Request', /^Pay ₹/);
   await shoot('rental-requested', 'Waiting for the owner');
+  const [{id: orderId}] = await operator.find('orders', {
+    providerId: owner.uid,
+  });
+  await owner.call('approveRental', {orderId});
+  await shoot('rental-to-collect', 'Call the owner');
+  await owner.call('declineRental', {orderId});
+  await shoot('rental-cancelled', 'Find another car');
 });
 
 test('listing a car', async ({people, openPhone}) => {
   const owner = await people.owner();
-  const {page, tap, menu, shoot, shootWaits} = albumOf(await openPhone(owner));
+  const {phone, page, tap, menu, shoot, shootWaits} = albumOf(
+    await openPhone(owner),
+  );
   await shoot('owner-home-empty', 'Let an idle car earn');
   await tap('Add a car', 'Save');
   await shoot('car-editor-error', 'Add at least one photo.');
   await tap('Back');
   await menu('Requests');
   await shoot('requests-empty', 'No request is waiting');
+  await phone.setNetwork('off');
+  await shoot('requests-offline', 'No connection');
+  await phone.setNetwork('on');
   await shootWaits(
     'vehicles',
     () => menu('Vehicles'),
@@ -98,4 +114,9 @@ test('letting a car', async ({people, orders, openPhone}) => {
   );
   await tap('Confirm hand-over');
   await shoot('rental-handed-over', 'Condition of the car');
+  await tap('Back');
+  await menu('Home');
+  await shoot('owner-home-booked', 'Coming up');
+  await tap(new RegExp(LONG_CAR.model), 'Take the car back', 'Confirm return');
+  await shoot('inspection-error', 'Choose what the gauge shows.');
 });

@@ -43,6 +43,7 @@ export function InspectionRecord({rental, stage}: Props): ReactNode {
             key={key}
             photoKey={key}
             label={`${name} photo ${index + 1}`}
+            className="aspect-[4/3] w-[31%]"
           />
         ))}
       </View>

@@ -3,6 +3,7 @@ import {View} from 'react-native';
 import {daysCharged, type RentalPeriod} from '@domain/rentals/period';
 import {dayOf, formatDay, formatTime, type Instant} from '@domain/time';
 import {counted} from '@domain/words';
+import {useCramped} from '@/shared/theme/appearance';
 import {Icon} from '@/shared/ui/Icon';
 import {Text} from '@/shared/ui/Text';
 
@@ -20,13 +21,14 @@ interface EndProps {
 }
 
 function End({name, at, align}: EndProps): ReactNode {
+  const pattern = useCramped() ? 'D MMM' : 'ddd, D\u00A0MMM';
   return (
     <View className="flex-1">
       <Text variant="small" tone="muted" className={align}>
         {name}
       </Text>
       <Text variant="strong" className={align}>
-        {formatDay(dayOf(at), 'ddd, D\u00A0MMM')}
+        {formatDay(dayOf(at), pattern)}
       </Text>
       <Text variant="caption" className={align}>
         {formatTime(at)}

@@ -1,6 +1,7 @@
 import type {Ending, Order, Side} from '@domain/orders/order';
 import type {ProviderKind} from '@domain/providers/provider';
 import {type Instant} from '@domain/time';
+import {isRental, type Rental} from '@domain/rentals/rental';
 import {formatWhen} from '@domain/when';
 import type {Tone} from '@/shared/theme/tones';
 import {PROVIDER_NOUNS} from './partyWords';
@@ -91,7 +92,7 @@ function endingRow(order: Order, ending: Ending): Row {
     : rows[ending];
 }
 
-function rentalRow({status}: Order): Row {
+function rentalRow({status, scheduledAt, returnAt}: Rental, now: Instant): Row {
   switch (status) {
     case 'searching':
       return [
@@ -104,15 +105,14 @@ function rentalRow({status}: Order): Row {
       return [
         'Approved',
         'success',
-        'The car is yours for these dates.',
-        'Hand the car over at the start.',
+        `Collect the car ${formatWhen(scheduledAt, now)}. Bring your driving licence.`,
+        `The renter collects the car ${formatWhen(scheduledAt, now)}.`,
       ];
     default:
       return [
         'Car handed over',
         'info',
-        'Bring the car back by the end of the rental.',
-        'Confirm the return when the car is back.',
+        `It is due back ${formatWhen(returnAt, now)}.`,
       ];
   }
 }
@@ -182,7 +182,7 @@ function rowOf(order: Order, now: Instant): Row {
   if (order.status === 'awaiting_payment') {
     return ['Awaiting payment', 'warning', 'Pay to confirm this order.'];
   }
-  return order.service === 'rental' ? rentalRow(order) : tripRow(order, now);
+  return isRental(order) ? rentalRow(order, now) : tripRow(order, now);
 }
 
 /** Where an order stands, as told to one of its sides. */

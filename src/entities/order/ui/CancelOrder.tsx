@@ -12,7 +12,8 @@ export function CancelOrder({order}: {order: Order}): ReactNode {
   const {asking, fee, terms, ask, keep, confirm} = useCancel(order);
   const online = useOnline();
   const rental = order.service === 'rental';
-  const noun = rental ? 'rental' : 'order';
+  const rentalNoun = order.status === 'assigned' ? 'rental' : 'request';
+  const noun = rental ? rentalNoun : 'order';
   // Beside Pay, it must not look like the thing to press.
   const unpaid = order.status === 'awaiting_payment';
   return (

@@ -9,13 +9,18 @@ import {Section} from '@/shared/ui/Section';
 import {Text} from '@/shared/ui/Text';
 import {useTappedDates} from '../model/useTappedDates';
 
+const HINT = 'Tap a pick-up date, then a return date.';
+const TAKEN_HINT = `${HINT} Those crossed out are taken.`;
+
 export function Availability({
   car,
   ...wanted
 }: WantedPeriod & {car: RentalCar}): ReactNode {
   const tapped = useTappedDates(wanted);
+  const bounds = rentableDays(serverNow());
+  const taken = takenDates(car).filter(day => day >= bounds.min);
   const note = tapped.range.end
-    ? (wanted.problem ?? 'Dates that are crossed out are taken.')
+    ? (wanted.problem ?? (taken.length > 0 ? TAKEN_HINT : HINT))
     : 'Now tap the return date.';
   return (
     <Section title="Availability">
@@ -23,9 +28,9 @@ export function Availability({
         <Calendar
           // New dates turn it to their month.
           key={wanted.period.scheduledAt}
-          {...rentableDays(serverNow())}
+          {...bounds}
           {...tapped}
-          unavailable={takenDates(car)}
+          unavailable={taken}
         />
         <Text
           variant="caption"

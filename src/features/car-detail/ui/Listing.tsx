@@ -37,7 +37,7 @@ export function Listing({car}: {car: RentalCar}): ReactNode {
         <PeriodField
           {...wanted}
           car={car}
-          hint="Tap to change. A day is 24 hours, and part of one counts in full."
+          hint="Tap to change. Each 24 hours begun counts as a day."
         />
       </Section>
       <Card className="flex-row items-center">

@@ -13,7 +13,7 @@ export function Terms(): ReactNode {
         <Row
           icon="timer-sand"
           title={`An answer within ${TIMES.rentalRequest / HOUR} hours`}
-          subtitle="You pay now, and get it all back unless the owner approves."
+          subtitle="You pay now. If the owner declines or doesn’t answer, you get it all back."
         />
         <Divider />
         <Row
@@ -26,6 +26,12 @@ export function Terms(): ReactNode {
           icon="map-marker-outline"
           title="Address once approved"
           subtitle="You then see the plate and where to collect the car."
+        />
+        <Divider />
+        <Row
+          icon="card-account-details-outline"
+          title="You drive it yourself"
+          subtitle="Bring your driving licence to the hand-over."
         />
         <Divider />
         <Row

@@ -39,6 +39,7 @@ export function InspectionForm({rental, stage}: Props): ReactNode {
           <Text numberOfLines={2}>{partyName(rental, 'customer')}</Text>
         </RentedCar>
         <Text variant="caption">
+          {stage === 'handover' && 'Check their driving licence. '}
           Go round the car together. You both keep this record, and it can’t be
           changed.
         </Text>

@@ -3,29 +3,41 @@ import {View} from 'react-native';
 import {formatRupees} from '@domain/money';
 import {counted} from '@domain/words';
 import {Card} from '@/shared/ui/Card';
-import {Icon} from '@/shared/ui/Icon';
+import {Divider} from '@/shared/ui/Divider';
+import {Row} from '@/shared/ui/Row';
 import {Text} from '@/shared/ui/Text';
 import type {OwnerHome} from '../model/useOwnerHome';
+
+function fleetLine(cars: OwnerHome['cars']): string {
+  if (!cars) {
+    return 'Your cars';
+  }
+  const listed = cars.filter(car => car.listed).length;
+  const all = `${counted(cars.length, 'car')} listed`;
+  return listed === cars.length ? all : `${listed} of ${all}`;
+}
 
 export function FleetSummary({
   booked,
   today,
   later,
   cars,
-  onPress,
-}: OwnerHome & {onPress: () => void}): ReactNode {
-  const listed = cars?.filter(car => car.listed);
+  onSeeCars,
+}: OwnerHome & {onSeeCars: () => void}): ReactNode {
+  const rentals = today.length + later.length;
   return (
-    <Card variant="summary" onPress={onPress} className="flex-row items-center">
-      <View className="flex-1 gap-0.5">
+    <Card variant="summary" className="gap-2 pb-2">
+      <View className="gap-0.5 pb-1">
         <Text variant="section">Booked to earn</Text>
         <Text variant="hero">{formatRupees(booked)}</Text>
         <Text variant="caption">
-          {counted(today.length + later.length, 'rental')}
-          {listed && ` · ${counted(listed.length, 'car')} listed`}
+          {rentals > 0
+            ? `From ${counted(rentals, 'approved rental')}`
+            : 'Rentals that you approve add up here.'}
         </Text>
       </View>
-      <Icon name="chevron-right" tone="outline" />
+      <Divider />
+      <Row icon="car-side" title={fleetLine(cars)} onPress={onSeeCars} />
     </Card>
   );
 }

@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import {FirstCar} from '@/entities/car/ui/FirstCar';
 import {StandingNotice} from '@/entities/provider/ui/StandingNotice';
+import {useOnline} from '@/shared/connectivity/connectivity';
 import {Screen} from '@/shared/ui/Screen';
 import {useOwnerHome} from '../model/useOwnerHome';
 import {Agenda} from './Agenda';
@@ -12,12 +13,13 @@ import {RequestCard} from './RequestCard';
 export function OwnerHomeScreen(): ReactNode {
   const {navigate} = useNavigation();
   const home = useOwnerHome();
+  const online = useOnline();
   // A request has a deadline, so it goes above the summary.
   const asked = home.requests.length > 0;
   const summary = (
     <FleetSummary
       {...home}
-      onPress={() => navigate('Main', {screen: 'Vehicles'})}
+      onSeeCars={() => navigate('Main', {screen: 'Vehicles'})}
     />
   );
   return (
@@ -32,7 +34,14 @@ export function OwnerHomeScreen(): ReactNode {
             title="Needs an answer"
             rentals={home.requests}
             card={RequestCard}
-            none={{icon: 'inbox-outline', title: 'No request is waiting'}}
+            none={
+              online
+                ? {icon: 'inbox-outline', title: 'No request is waiting'}
+                : {
+                    icon: 'cloud-off-outline',
+                    title: 'New requests show when the network is back',
+                  }
+            }
             onSeeAll={() => navigate('Main', {screen: 'Requests'})}
           />
           {asked && summary}

@@ -30,10 +30,10 @@ export function RequestCard({rental}: {rental: Rental}): ReactNode {
         <PeriodSummary period={rental} />
       </View>
       <View className="flex-row flex-wrap items-center justify-between gap-2">
-        <Text variant="caption">
-          You earn{' '}
+        <View className="flex-row items-baseline gap-2">
+          <Text variant="caption">You earn</Text>
           <Text variant="figure">{formatRupees(earningsOf(rental))}</Text>
-        </Text>
+        </View>
         <TimeLeft request={rental} />
       </View>
     </RentalCard>

@@ -2,7 +2,9 @@ import type {ReactNode} from 'react';
 import {TIMES} from '@domain/limits';
 import {HOUR} from '@domain/time';
 import {useOwnersRentals} from '@/entities/car/model/useOwnersRentals';
+import {useOnline} from '@/shared/connectivity/connectivity';
 import {EmptyState} from '@/shared/ui/EmptyState';
+import {NoConnection} from '@/shared/ui/NoConnection';
 import {PagedList} from '@/shared/ui/PagedList';
 import {Screen} from '@/shared/ui/Screen';
 import {Text} from '@/shared/ui/Text';
@@ -10,6 +12,7 @@ import {RequestCard} from './RequestCard';
 
 export function RequestsScreen(): ReactNode {
   const {requests} = useOwnersRentals();
+  const online = useOnline();
   return (
     <Screen scroll={false}>
       <PagedList
@@ -25,11 +28,15 @@ export function RequestsScreen(): ReactNode {
           )
         }
         empty={
-          <EmptyState
-            icon="inbox-outline"
-            title="No request is waiting"
-            message={`When someone asks for one of your cars, you have up to ${TIMES.rentalRequest / HOUR} hours to answer here.`}
-          />
+          online ? (
+            <EmptyState
+              icon="inbox-outline"
+              title="No request is waiting"
+              message={`When someone asks for one of your cars, you have up to ${TIMES.rentalRequest / HOUR} hours to answer here.`}
+            />
+          ) : (
+            <NoConnection />
+          )
         }
       />
     </Screen>

@@ -8,6 +8,7 @@ import {DailyRate} from '@/entities/car/ui/DailyRate';
 import {Plate} from '@/entities/car/ui/Plate';
 import {useOnline} from '@/shared/connectivity/connectivity';
 import {useLiveDoc} from '@/shared/firebase/useLive';
+import {useCramped} from '@/shared/theme/appearance';
 import {Badge} from '@/shared/ui/Badge';
 import {Button} from '@/shared/ui/Button';
 import {Card} from '@/shared/ui/Card';
@@ -22,6 +23,7 @@ import {DeleteCar} from './DeleteCar';
 export function VehicleCard({car}: {car: RentalCar}): ReactNode {
   const {navigate} = useNavigation();
   const online = useOnline();
+  const cramped = useCramped();
   const mayList = useMayList();
   const details = useLiveDoc('carDetails', car.id).data;
   const {label, tone, detail} = listingWords(car);
@@ -57,7 +59,7 @@ export function VehicleCard({car}: {car: RentalCar}): ReactNode {
       <View className="flex-row items-center gap-2">
         <Button
           variant="quiet"
-          icon="pencil-outline"
+          icon={cramped ? undefined : 'pencil-outline'}
           label="Edit or block dates"
           disabled={!mayList}
           onPress={() => navigate('CarEditor', {carId: car.id})}

@@ -27,12 +27,9 @@ export function CarCard({car, period, onPress}: Props): ReactNode {
     <Card onPress={onPress} className="gap-0 p-0">
       <CarCover car={car} className="aspect-[2/1] w-full rounded-t-[15px]" />
       <View className="gap-0.5 px-4 py-3">
-        <View className="flex-row items-center gap-1">
-          <Text variant="heading" numberOfLines={2} className="flex-1 pr-2">
-            {carName(car)} <Text tone="muted">{car.year}</Text>
-          </Text>
-          <Score rating={car.owner.rating} />
-        </View>
+        <Text variant="heading" numberOfLines={2}>
+          {carName(car)} <Text tone="muted">{car.year}</Text>
+        </Text>
         <Text variant="caption">{specLine(car)}</Text>
         <View className="flex-row flex-wrap items-baseline justify-between gap-x-3 pt-1.5">
           <DailyRate rate={car.dailyRate} />
@@ -46,6 +43,9 @@ export function CarCard({car, period, onPress}: Props): ReactNode {
         label={CATEGORY_NAMES[car.category]}
         className="absolute left-3 top-3 bg-card"
       />
+      <View className="absolute right-3 top-3 rounded-full bg-card px-2.5 py-0.5">
+        <Score rating={car.owner.rating} />
+      </View>
     </Card>
   );
 }
