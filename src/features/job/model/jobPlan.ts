@@ -2,12 +2,15 @@ import {compact} from 'es-toolkit';
 import {awaitsTurn, type JobStep} from '@domain/orders/jobSteps';
 import type {Order, OrderContacts} from '@domain/orders/order';
 import type {AddressedPlace} from '@domain/places/place';
+import {formatTime} from '@domain/time';
 
 export interface Plan {
   step: JobStep;
   /** What to do now. */
   task: string;
   stop: AddressedPlace;
+  /** When a scheduled pick-up is due, or since when the provider has waited. */
+  timing?: string;
 }
 
 export const STEP_NAMES: Record<JobStep, string> = {
@@ -27,6 +30,13 @@ export const stepsOf = (job: Order, returning: boolean): JobStep[] =>
     returning ? 'return' : 'complete',
   ] as const);
 
+function pickupTiming({scheduledAt, arrivedAt}: Order): string | undefined {
+  if (scheduledAt) {
+    return `Due ${formatTime(scheduledAt)}`;
+  }
+  return arrivedAt ? `Arrived ${formatTime(arrivedAt)}` : undefined;
+}
+
 /** The next step of a job, and where it is taken. */
 export function planOf(
   job: Order,
@@ -35,14 +45,16 @@ export function planOf(
 ): Plan {
   const parcel = job.service === 'courier';
   const pickup = {...job.pickup, address: contacts?.pickupAddress ?? ''};
+  const timing = pickupTiming(job);
   if (job.status === 'assigned') {
-    return {step: 'arrive', task: 'Go to the pick-up', stop: pickup};
+    return {step: 'arrive', task: 'Go to the pick-up', stop: pickup, timing};
   }
   if (job.status === 'arrived') {
     return {
       step: 'start',
       task: parcel ? 'Collect the parcel' : 'Meet your rider',
       stop: pickup,
+      timing,
     };
   }
   if (returning) {

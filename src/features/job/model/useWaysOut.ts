@@ -43,7 +43,7 @@ export function useWaysOut(
       title: 'Report a no-show',
       when: 'Nobody came within 10 minutes',
       outcome:
-        'The order is cancelled, and the customer pays a fee. Try calling them first.',
+        'The order is cancelled. The customer pays a fee, and you earn nothing, so try calling them first.',
       obstacle: tooSoon ?? unreachable,
       take: () => call('reportNoShow', {orderId}),
     },

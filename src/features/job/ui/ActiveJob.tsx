@@ -45,7 +45,11 @@ export function ActiveJob({job}: {job: Order}): ReactNode {
         <LocationNotice />
         <NextStop {...plan} />
         <UnsentNotice />
-        <JobDetails job={job} contacts={contacts} />
+        <JobDetails
+          job={job}
+          contacts={contacts}
+          delivering={plan.step === 'complete'}
+        />
       </JobMap>
       <StepSheet job={job} {...confirmation} />
     </>

@@ -16,21 +16,24 @@ import {CashToCollect} from './CashToCollect';
 interface Props {
   job: Order;
   contacts: OrderContacts | null;
+  /** The recipient is the next person to meet, and so comes first. */
+  delivering: boolean;
 }
 
-export function JobDetails({job, contacts}: Props): ReactNode {
-  const recipient = contacts?.recipient;
+export function JobDetails({job, contacts, delivering}: Props): ReactNode {
+  const recipient = contacts?.recipient && (
+    <Row
+      title={contacts.recipient.name}
+      subtitle="Recipient"
+      leading={<Avatar name={contacts.recipient.name} />}
+      trailing={<CallButton {...contacts.recipient} />}
+    />
+  );
   return (
     <>
+      {delivering && recipient}
       <PersonCard order={job} />
-      {recipient && (
-        <Row
-          title={recipient.name}
-          subtitle="Recipient"
-          leading={<Avatar name={recipient.name} />}
-          trailing={<CallButton {...recipient} />}
-        />
-      )}
+      {!delivering && recipient}
       {!!job.notes && <Notice icon="note-text-outline" message={job.notes} />}
       <PinUnchecked order={job} />
       <CashToCollect job={job} />

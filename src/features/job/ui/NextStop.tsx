@@ -4,36 +4,38 @@ import {formatDistance} from '@domain/places/distance';
 import {metresBetween} from '@domain/places/geo';
 import {usePosition} from '@/entities/provider/model/position';
 import {ports} from '@/shared/ports/ports';
-import {IconButton} from '@/shared/ui/IconButton';
+import {useCramped} from '@/shared/theme/appearance';
+import {Button} from '@/shared/ui/Button';
 import {Text} from '@/shared/ui/Text';
 import type {Plan} from '../model/jobPlan';
 
-export function NextStop({task, stop}: Plan): ReactNode {
+export function NextStop({task, stop, timing}: Plan): ReactNode {
+  const cramped = useCramped();
   const away = usePosition(
-    ({fix}) => fix && formatDistance(metresBetween(fix, stop)),
+    ({fix}) => fix && `${formatDistance(metresBetween(fix, stop))} away`,
   );
   return (
-    <View className="flex-row items-start gap-3">
-      <View className="flex-1 gap-0.5">
-        <Text role="heading" variant="section">
-          {task}
-        </Text>
-        <Text variant="title">{stop.label}</Text>
-        {!!stop.address && <Text>{stop.address}</Text>}
-      </View>
-      <View className="items-center gap-1">
-        <IconButton
-          variant="soft"
-          icon="navigation-variant"
+    <View className="gap-0.5">
+      <View className="mb-1 flex-row items-center gap-2">
+        <View className="flex-1">
+          <Text role="heading" variant="section">
+            {task}
+          </Text>
+          <View className="flex-row flex-wrap gap-x-3">
+            {!!away && <Text variant="label">{away}</Text>}
+            {!!timing && <Text variant="label">{timing}</Text>}
+          </View>
+        </View>
+        <Button
+          variant="quiet"
+          icon={cramped ? undefined : 'navigation-variant'}
           label="Navigate"
+          className="px-3"
           onPress={() => ports().handset.navigateTo(stop)}
         />
-        {!!away && (
-          <Text variant="small" tone="muted">
-            {away}
-          </Text>
-        )}
       </View>
+      <Text variant={cramped ? 'strong' : 'title'}>{stop.label}</Text>
+      {!!stop.address && <Text>{stop.address}</Text>}
     </View>
   );
 }
