@@ -6,6 +6,7 @@ import {formatDistance} from '@domain/places/distance';
 import {JobFacts} from '@/entities/order/ui/JobFacts';
 import {RouteSummary} from '@/entities/order/ui/RouteSummary';
 import {SERVICE_ICONS} from '@/entities/order/ui/serviceIcons';
+import {useCramped} from '@/shared/theme/appearance';
 import {Button} from '@/shared/ui/Button';
 import {Sheet} from '@/shared/ui/Sheet';
 import {Text} from '@/shared/ui/Text';
@@ -14,6 +15,7 @@ import {Countdown} from './Countdown';
 
 export function OfferSheet(): ReactNode {
   const {offer, open, accept, decline} = useIncomingOffer();
+  const cramped = useCramped();
   if (!offer) {
     return null;
   }
@@ -37,7 +39,7 @@ export function OfferSheet(): ReactNode {
         </View>
       </View>
       <RouteSummary pickup={offer.pickup} dropoff={offer.dropoff} />
-      <JobFacts job={offer} />
+      {!cramped && <JobFacts job={offer} />}
       <Countdown until={offer.expiresAt} />
       <View className="flex-row gap-2">
         <Button
@@ -53,6 +55,8 @@ export function OfferSheet(): ReactNode {
           onPress={accept}
         />
       </View>
+      {/* With 30 seconds to answer, Accept must be in view without scrolling. */}
+      {cramped && <JobFacts job={offer} />}
     </Sheet>
   );
 }
