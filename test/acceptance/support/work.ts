@@ -3,7 +3,7 @@ import {tap} from './locators';
 import type {Phone} from './phone';
 
 export const onlineSwitch = (page: Page) =>
-  page.getByRole('switch', {name: /^Online/});
+  page.getByRole('switch', {name: /^(Online|Go online)/});
 
 export const pickUpParcel = (page: Page) =>
   tap(page, 'Arrived', 'Picked up', 'Take photo', 'Confirm pick-up');

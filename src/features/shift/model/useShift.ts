@@ -36,9 +36,6 @@ function obstacleOf(
   profile: Shift['profile'],
   connected: boolean,
 ): string | null {
-  if (profile === null) {
-    return 'Add your details first';
-  }
   const status = profile && standingOf(profile).status;
   if (status && status !== 'approved') {
     return STANDING_NAMES[status];
@@ -54,7 +51,7 @@ function hintOf(kind: WorkerKind, onlineAs: WorkerKind | null): string {
     return 'Switch on to get jobs';
   }
   return onlineAs === kind
-    ? 'Switch off to stop getting jobs'
+    ? 'Switch off for a break'
     : `You are online as a ${PROVIDER_NOUNS[onlineAs]}. Switch on to change over.`;
 }
 

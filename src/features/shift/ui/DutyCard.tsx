@@ -6,7 +6,7 @@ import type {ProviderProfile} from '@domain/providers/provider';
 import {usePosition} from '@/entities/provider/model/position';
 import {useOnline} from '@/shared/connectivity/connectivity';
 import {ports} from '@/shared/ports/ports';
-import {useDark} from '@/shared/theme/appearance';
+import {useCramped, useDark} from '@/shared/theme/appearance';
 import {ServiceArt} from '@/shared/ui/art/ServiceArt';
 import {Badge} from '@/shared/ui/Badge';
 import {Card} from '@/shared/ui/Card';
@@ -29,6 +29,24 @@ function WhereIAm({profile}: {profile: ProviderProfile}): ReactNode {
   );
 }
 
+const DUTIES = {
+  off: {
+    dot: 'bg-outline',
+    title: 'You are off duty',
+    outlook: 'Your location isn’t used until you go online.',
+  },
+  looking: {
+    dot: 'bg-go',
+    title: 'You are online',
+    outlook: `Looking for jobs within ${LIMITS.searchMetres / 1000} km. You can lock your phone.`,
+  },
+  paused: {
+    dot: 'bg-warning',
+    title: 'Offers are paused',
+    outlook: 'You are on duty, but no job can reach you for now.',
+  },
+};
+
 interface Props {
   profile: ProviderProfile;
   outsideHours: boolean;
@@ -36,15 +54,16 @@ interface Props {
 
 export function DutyCard({profile, outsideHours}: Props): ReactNode {
   const {online, kind, vehicle, rating} = profile;
+  const cramped = useCramped();
   const connected = useOnline();
   const lost = usePosition(({fault}) => fault !== null);
-  const outlook =
-    outsideHours || lost || !connected
-      ? 'No offers can reach you at the moment.'
-      : `Looking for jobs within ${LIMITS.searchMetres / 1000} km. You can lock your phone.`;
+  const reachable = connected && !lost && !outsideHours;
+  const duty = online ? DUTIES[reachable ? 'looking' : 'paused'] : DUTIES.off;
 
   return (
-    <Card variant="summary" className="grow gap-0 p-2">
+    <Card
+      variant="summary"
+      className={`grow gap-0 p-2 ${cramped ? 'flex-col-reverse' : ''}`}>
       <View className="min-h-36 grow items-center justify-center overflow-hidden rounded-2xl bg-inset">
         {online ? (
           <WhereIAm profile={profile} />
@@ -57,16 +76,12 @@ export function DutyCard({profile, outsideHours}: Props): ReactNode {
       </View>
       <View className="gap-1 p-3">
         <View className="flex-row items-center gap-2">
-          <View
-            className={`h-3 w-3 rounded-full ${online ? 'bg-go' : 'bg-outline'}`}
-          />
+          <View className={`h-3 w-3 rounded-full ${duty.dot}`} />
           <Text role="heading" variant="title" className="flex-1">
-            {online ? 'You are online' : 'You are off duty'}
+            {duty.title}
           </Text>
         </View>
-        <Text variant="caption">
-          {online ? outlook : 'Your location isn’t used until you go online.'}
-        </Text>
+        <Text variant="caption">{duty.outlook}</Text>
         <View className="flex-row flex-wrap gap-2 pt-2">
           <Score rating={rating} />
           {vehicle && (

@@ -10,11 +10,15 @@ import {Section} from '@/shared/ui/Section';
 import {Toggle} from '@/shared/ui/Toggle';
 import {useShift} from '../model/useShift';
 import {DutyCard} from './DutyCard';
+import {NotYetApplied} from './NotYetApplied';
 import {TodayCard} from './TodayCard';
 
 export function ProviderHomeScreen(): ReactNode {
   const navigation = useNavigation();
   const {kind, profile, job, obstacle, hint, resumes, setOnline} = useShift();
+  if (profile === null) {
+    return <NotYetApplied kind={kind} />;
+  }
   return (
     <Screen
       footer={
@@ -25,7 +29,7 @@ export function ProviderHomeScreen(): ReactNode {
           <Toggle
             main
             icon="power"
-            label="Online"
+            label={profile?.online ? 'Online' : 'Go online'}
             hint={obstacle ?? hint}
             value={profile?.online ?? false}
             disabled={obstacle !== null}
