@@ -23,3 +23,7 @@ export function parseLicence(text: string): Parsed<string> {
     ? accepted(licence)
     : refused(`No state’s licences begin with ${state}.`);
 }
+
+/** As the card prints it, "KA01 20200012345". An older pattern stays as it is. */
+export const formatLicence = (licence: string): string =>
+  licence.replace(/^([A-Z]{2}\d{2})(\d{11})$/, '$1 $2');

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import {parseCode} from '@domain/input/code';
 import {parseCoordinates} from '@domain/input/coordinates';
-import {parseLicence} from '@domain/input/licence';
+import {formatLicence, parseLicence} from '@domain/input/licence';
 import {parseName} from '@domain/input/name';
 import {parsePhone} from '@domain/input/phone';
 import {formatPlate, parsePlate} from '@domain/input/plate';
@@ -96,6 +96,11 @@ test('a plate that Chowk shows reads back the same', () => {
       expect(parsePlate(formatPlate(plate.value))).toEqual(plate);
     }),
   );
+});
+
+test('a licence shows as its card prints it, and an older one as it is', () => {
+  expect(formatLicence('KA0120200012345')).toBe('KA01 20200012345');
+  expect(formatLicence('TN22Z19990001234')).toBe('TN22Z19990001234');
 });
 
 test('any point reads back from its coordinates and from its link', () => {

@@ -1,5 +1,6 @@
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
+import {formatLicence} from '@domain/input/licence';
 import {formatPlate} from '@domain/input/plate';
 import {standingOf, type ProviderProfile} from '@domain/providers/provider';
 import {CLASS_NAMES} from '@domain/providers/vehicle';
@@ -66,16 +67,12 @@ export function ApplicationStatus({profile, onEdit, onDone}: Props): ReactNode {
         title="What you sent"
         action={editable ? {label: 'Edit', onPress: onEdit} : undefined}>
         <Card>
-          <StoredPhoto
-            photoKey={idPhotoKey}
-            label="Your ID"
-            className="h-32 w-full"
-            full
-          />
           {mode && !vehicle && (
             <FactRow label="Delivers" value={MODE_NAMES[mode]} />
           )}
-          {!!licenceNo && <FactRow label="Licence" value={licenceNo} />}
+          {!!licenceNo && (
+            <FactRow label="Licence" value={formatLicence(licenceNo)} />
+          )}
           {vehicle && (
             <>
               <FactRow
@@ -85,6 +82,12 @@ export function ApplicationStatus({profile, onEdit, onDone}: Props): ReactNode {
               <FactRow label="Plate" value={formatPlate(vehicle.plate)} />
             </>
           )}
+          <StoredPhoto
+            photoKey={idPhotoKey}
+            label="Your ID"
+            className="aspect-[4/3] w-full"
+            full
+          />
         </Card>
       </Section>
     </Screen>

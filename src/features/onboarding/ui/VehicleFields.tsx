@@ -1,15 +1,27 @@
 import type {ReactNode} from 'react';
 import {useController} from 'react-hook-form';
-import {CLASS_NAMES, VEHICLE_CLASSES} from '@domain/providers/vehicle';
+import {
+  CLASS_NAMES,
+  VEHICLE_CLASSES,
+  type VehicleClass,
+} from '@domain/providers/vehicle';
 import {VehicleArt} from '@/shared/ui/art/VehicleArt';
 import {ChoiceCards} from '@/shared/ui/ChoiceCards';
 import {FormField} from '@/shared/ui/FormField';
 import {Section} from '@/shared/ui/Section';
 import type {ApplicationState} from '../model/useApplication';
 
+const EXAMPLES: Record<VehicleClass, string> = {
+  bike: 'Activa, Splendor',
+  mini: 'WagonR, Swift',
+  sedan: 'Dzire, Amaze',
+  suv: 'Ertiga, Innova',
+};
+
 const CLASSES = VEHICLE_CLASSES.map(value => ({
   value,
   title: CLASS_NAMES[value],
+  subtitle: `Like ${EXAMPLES[value]}`,
   picture: <VehicleArt kind={value} width={64} />,
 }));
 
