@@ -7,7 +7,7 @@ import {SideScroll} from './SideScroll';
 import {Text} from './Text';
 
 const chip = tva({
-  base: 'min-h-10 min-w-12 flex-row items-center justify-center gap-1.5 rounded-full border border-line bg-card px-4',
+  base: 'min-h-10 min-w-12 flex-row items-center justify-center gap-1.5 rounded-full border border-line bg-card px-3',
   variants: {
     chosen: {true: 'border-info bg-info'},
     disabled: {true: 'opacity-40'},

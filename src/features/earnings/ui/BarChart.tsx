@@ -14,7 +14,7 @@ export function BarChart({bars, grain, today}: EarningsChart): ReactNode {
         const colour = current ? 'bg-action' : 'bg-info';
         return (
           <View key={first} className="flex-1 gap-1.5">
-            <View className="mx-1 h-28 justify-end rounded-md bg-page">
+            <View className="mx-1 h-28 justify-end rounded-md bg-inset">
               <View
                 className={`min-h-1 rounded-md ${amount > 0 ? colour : 'bg-line'}`}
                 style={{height: `${(amount / highest) * 100}%`}}

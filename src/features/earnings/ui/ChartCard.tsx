@@ -23,6 +23,9 @@ const WAITS = {
 const nameOf = ({first, last}: Earned): string =>
   first === last ? formatDay(first) : `Week of ${formatDay(first, 'D MMM')}`;
 
+const jobsBehind = (jobs: number): string =>
+  jobs > 0 ? `${counted(jobs, 'job')}, after Chowk’s 20%` : 'No jobs';
+
 export function ChartCard({chart}: {chart: EarningsChart}): ReactNode {
   const {title, status, total, bars, isLatest, goBack} = chart;
   const online = useOnline();
@@ -50,9 +53,7 @@ export function ChartCard({chart}: {chart: EarningsChart}): ReactNode {
           {ready ? formatRupees(total.amount) : '₹ –'}
         </Text>
         <Text variant="caption" className="text-center">
-          {ready
-            ? `${counted(total.jobs, 'job')}, after Chowk’s 20%`
-            : WAITS[status]}
+          {ready ? jobsBehind(total.jobs) : WAITS[status]}
         </Text>
       </View>
       <BarChart {...chart} />

@@ -25,10 +25,17 @@ const FILTERS = [
 export function EarningsScreen(): ReactNode {
   const chart = useEarningsChart();
   const {balance, pages, filter, setFilter} = usePayouts();
+
+  function retry(): void {
+    chart.retry();
+    pages.retry();
+  }
+
   return (
     <Screen scroll={false}>
       <PagedList
         {...listProps(pages)}
+        onRetry={retry}
         keyOf={payout => payout.id}
         renderItem={payout => <PayoutCard payout={payout} />}
         header={
@@ -39,7 +46,7 @@ export function EarningsScreen(): ReactNode {
               value={chart.grain}
               onChange={chart.setGrain}
             />
-            <ChartCard chart={chart} />
+            <ChartCard chart={{...chart, retry}} />
             {balance && <BalanceCard {...balance} />}
             <Section title="Payouts">
               <Segments

@@ -7,6 +7,7 @@ import {SERVICE_NAMES} from '@domain/orders/order';
 import {formatMoment} from '@domain/time';
 import {SERVICE_ICONS} from '@/entities/order/ui/serviceIcons';
 import {serverNow} from '@/shared/clock/serverClock';
+import {useCramped} from '@/shared/theme/appearance';
 import {Badge} from '@/shared/ui/Badge';
 import {Card} from '@/shared/ui/Card';
 import {IconTile} from '@/shared/ui/IconTile';
@@ -14,13 +15,14 @@ import {Text} from '@/shared/ui/Text';
 
 export function PayoutCard({payout}: {payout: Payout}): ReactNode {
   const navigation = useNavigation();
+  const cramped = useCramped();
   const {orderId, service, fare, amount, payMethod, countedAs, createdAt} =
     payout;
   return (
     <Card
       className="flex-row items-center"
       onPress={() => navigation.navigate('Receipt', {orderId})}>
-      <IconTile icon={SERVICE_ICONS[service]} />
+      {!cramped && <IconTile icon={SERVICE_ICONS[service]} />}
       <View className="flex-1">
         <Text variant="strong">{SERVICE_NAMES[service]}</Text>
         <Text variant="caption">{formatMoment(createdAt, serverNow())}</Text>

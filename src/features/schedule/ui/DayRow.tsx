@@ -23,7 +23,7 @@ export function DayRow({
       <View className="flex-1 gap-2">
         {slots.length === 0 && (
           <Text tone="muted">
-            {weeklyMinutes === 0 ? 'Any time' : 'No hours'}
+            {weeklyMinutes === 0 ? 'Any time' : 'Day off'}
           </Text>
         )}
         {slots.map(slot => (
