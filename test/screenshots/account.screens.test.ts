@@ -27,6 +27,8 @@ test('signing up to drive', async ({people, openPhone}) => {
   await shoot('onboarding', 'Submit for approval');
   await tap('Submit for approval');
   await shoot('onboarding-error', 'Add a photo of your ID.');
+  await tap('Back');
+  await shoot('provider-home-new', 'Finish signing up');
 });
 
 test('waiting for approval', async ({people, openPhone}) => {

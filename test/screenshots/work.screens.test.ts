@@ -1,4 +1,6 @@
+import type {Booking} from '@domain/contract/booking';
 import {DAY, MINUTE} from '@domain/time';
+import {farAway} from '../acceptance/support/booking';
 import {test} from '../acceptance/support/test';
 import {onlineSwitch} from '../acceptance/support/work';
 import {albumOf} from './support/album';
@@ -35,6 +37,51 @@ test('a delivery', async ({area, people, orders, openPhone}) => {
   await shoot('job-offline', 'Offline');
   await tap('Completed', 'Finish job');
   await shoot('job-finished', 'Job finished');
+});
+
+test('a round trip for cash', async ({area, people, orders, openPhone}) => {
+  const customer = await people.customer(LONG_CUSTOMER);
+  const driver = await people.driver('suv');
+  const {phone, page, tap, menu, shoot, shootSheet} = albumOf(
+    await openPhone(driver),
+  );
+  await orders.goOnline(driver);
+  const now = Date.now() + MINUTE;
+  await orders.book(
+    customer.at(now),
+    {
+      ...longTrip(area),
+      service: 'outstation',
+      dropoff: farAway(area),
+      vehicleClass: 'suv',
+      passengers: 5,
+      scheduledAt: now + 30 * MINUTE,
+      roundTrip: true,
+      returnAt: now + 2 * DAY,
+    } as Booking,
+    'cash',
+  );
+  await shoot('offer-outstation', 'Accept');
+  await tap('Accept', 'Arrived');
+  await shoot('job-waiting', 'Meet your rider');
+  await tap('Picked up', 'Confirm pick-up', 'Back');
+  await shoot(
+    'provider-home-job',
+    page.getByRole('heading', {name: 'Your job'}),
+  );
+  await menu('Profile');
+  await tap('Delete account');
+  await shoot('profile-delete-refused', 'View order');
+  await tap('View order', 'Heading back', 'Start back', 'Completed');
+  await shootSheet('job-cash');
+  await tap('Completed', 'Finish job');
+  await shoot('job-rating', 'Skip');
+  await tap('Skip');
+  await phone.setNetwork('off');
+  await menu('Home');
+  await shoot('provider-home-offline', 'Offers are paused');
+  await menu('Schedule');
+  await shoot('schedule-offline', 'No hours set');
 });
 
 test('earnings and hours', async ({area, people, orders, openPhone}) => {
