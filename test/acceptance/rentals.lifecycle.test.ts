@@ -160,11 +160,12 @@ test('a declined request is refunded, and cancelling an approved one shows its f
     text: 'Bring your licence.',
   });
   await expect(button(page, 'Chat, 1 unread')).toBeVisible();
+  await page.setViewportSize({width: 320, height: 568});
   await button(page, 'Cancel rental').click();
   const question = page.getByRole('dialog');
   await expect(question).toContainText('Cancellation fee (10%)₹300');
   await button(question, 'Cancel rental').click();
-  await expect(heading(page, 'Cancelled')).toBeVisible();
+  await expect(heading(page, 'Cancelled')).toBeInViewport();
   await expect(shown(page, '₹3,000 refunded')).toBeVisible();
   await expect(shown(page, 'fee of ₹300 was charged')).toBeVisible();
 });

@@ -103,7 +103,10 @@ test('letting a car', async ({people, orders, openPhone}) => {
   await shoot('requests', 'Each renter has paid');
   await tap(new RegExp(LONG_CAR.model), 'Approve');
   await shoot('rental-approved', 'Hand over the car');
-  await tap('Hand over the car');
+  await tap('Back');
+  await menu('Home');
+  await shoot('owner-home-due', /^Hand-over:/);
+  await tap(new RegExp(LONG_CAR.model), 'Hand over the car');
   await page.getByLabel('Odometer').fill('18240');
   await radio(page, '¾').click();
   phone.willPick(...(await threeCarPictures()));
@@ -115,7 +118,6 @@ test('letting a car', async ({people, orders, openPhone}) => {
   await tap('Confirm hand-over');
   await shoot('rental-handed-over', 'Condition of the car');
   await tap('Back');
-  await menu('Home');
   await shoot('owner-home-booked', 'Coming up');
   await tap(new RegExp(LONG_CAR.model), 'Take the car back', 'Confirm return');
   await shoot('inspection-error', 'Choose what the gauge shows.');

@@ -8,6 +8,7 @@ import {
 } from '@domain/rentals/period';
 import {formatDay} from '@domain/time';
 import {counted} from '@domain/words';
+import {useCramped} from '@/shared/theme/appearance';
 import {Button} from '@/shared/ui/Button';
 import {Calendar} from '@/shared/ui/Calendar';
 import {Notice} from '@/shared/ui/Notice';
@@ -26,6 +27,10 @@ export function PeriodPicker({from, car, onPick}: Props): ReactNode {
     car,
   );
   const {start, end} = calendar.range;
+  // On a small phone, the dates under the times would push the button out of sight.
+  const [startHint, endHint] = useCramped()
+    ? []
+    : [formatDay(start), end ? formatDay(end) : 'No date yet'];
   return (
     <>
       <Calendar {...calendar} unavailable={car && takenDates(car)} />
@@ -33,13 +38,13 @@ export function PeriodPicker({from, car, onPick}: Props): ReactNode {
         <TimeField
           {...startTime}
           label="Pick-up time"
-          hint={formatDay(start)}
+          hint={startHint}
           className="flex-1"
         />
         <TimeField
           {...endTime}
           label="Return time"
-          hint={end ? formatDay(end) : 'No date yet'}
+          hint={endHint}
           className="flex-1"
         />
       </View>

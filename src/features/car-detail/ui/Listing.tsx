@@ -37,7 +37,7 @@ export function Listing({car}: {car: RentalCar}): ReactNode {
         <PeriodField
           {...wanted}
           car={car}
-          hint="Tap to change. Each 24 hours begun counts as a day."
+          hint="Tap to change. Part of a day counts in full."
         />
       </Section>
       <Card className="flex-row items-center">

@@ -36,7 +36,10 @@ export function BlockedDates({control, car}: Props): ReactNode {
       !isFreeDuring({...car, blockedDates: blocked}, request),
   );
   return (
-    <Field {...field} hideLabel hint={rented.length > 0 ? RENTED_HINT : HINT}>
+    <Field {...field} hideLabel>
+      <Text variant="caption" className="pb-1 pl-1">
+        {rented.length > 0 ? RENTED_HINT : HINT}
+      </Text>
       <CalendarCard>
         <Calendar
           {...bounds}

@@ -1,8 +1,5 @@
 import type {ComponentType, ReactNode} from 'react';
 import type {Rental} from '@domain/rentals/rental';
-import {Card} from '@/shared/ui/Card';
-import type {IconName} from '@/shared/ui/Icon';
-import {Row} from '@/shared/ui/Row';
 import {Section} from '@/shared/ui/Section';
 
 const SHOWN = 3;
@@ -11,7 +8,6 @@ interface Props {
   title: string;
   rentals: Rental[];
   card: ComponentType<{rental: Rental}>;
-  none?: {icon: IconName; title: string};
   /** With it, only the first few are drawn. */
   onSeeAll?: () => void;
 }
@@ -20,9 +16,11 @@ export function Agenda({
   title,
   rentals,
   card: RentalCard,
-  none,
   onSeeAll,
 }: Props): ReactNode {
+  if (rentals.length === 0) {
+    return null;
+  }
   const seeAll =
     onSeeAll && rentals.length > SHOWN
       ? {label: `See all ${rentals.length}`, onPress: onSeeAll}
@@ -32,11 +30,6 @@ export function Agenda({
       {(seeAll ? rentals.slice(0, SHOWN) : rentals).map(rental => (
         <RentalCard key={rental.id} rental={rental} />
       ))}
-      {none && rentals.length === 0 && (
-        <Card variant="rows">
-          <Row {...none} tone="neutral" />
-        </Card>
-      )}
     </Section>
   );
 }

@@ -13,6 +13,9 @@ function fleetLine(cars: OwnerHome['cars']): string {
     return 'Your cars';
   }
   const listed = cars.filter(car => car.listed).length;
+  if (listed === 0) {
+    return 'No car is listed';
+  }
   const all = `${counted(cars.length, 'car')} listed`;
   return listed === cars.length ? all : `${listed} of ${all}`;
 }

@@ -3,6 +3,8 @@ import type {ReactNode} from 'react';
 import {FirstCar} from '@/entities/car/ui/FirstCar';
 import {StandingNotice} from '@/entities/provider/ui/StandingNotice';
 import {useOnline} from '@/shared/connectivity/connectivity';
+import {Card} from '@/shared/ui/Card';
+import {Row} from '@/shared/ui/Row';
 import {Screen} from '@/shared/ui/Screen';
 import {useOwnerHome} from '../model/useOwnerHome';
 import {Agenda} from './Agenda';
@@ -10,18 +12,20 @@ import {FleetSummary} from './FleetSummary';
 import {MeetingCard} from './MeetingCard';
 import {RequestCard} from './RequestCard';
 
+const NO_REQUEST = {
+  icon: 'inbox-outline',
+  title: 'No request is waiting',
+} as const;
+const NO_NETWORK = {
+  icon: 'cloud-off-outline',
+  title: 'New requests show when the network is back',
+} as const;
+
+/** What is due goes above the summary, and the rest below it. */
 export function OwnerHomeScreen(): ReactNode {
   const {navigate} = useNavigation();
   const home = useOwnerHome();
   const online = useOnline();
-  // A request has a deadline, so it goes above the summary.
-  const asked = home.requests.length > 0;
-  const summary = (
-    <FleetSummary
-      {...home}
-      onSeeCars={() => navigate('Main', {screen: 'Vehicles'})}
-    />
-  );
   return (
     <Screen>
       <StandingNotice kind="owner" />
@@ -29,39 +33,28 @@ export function OwnerHomeScreen(): ReactNode {
         <FirstCar />
       ) : (
         <>
-          {!asked && summary}
           <Agenda
             title="Needs an answer"
             rentals={home.requests}
             card={RequestCard}
-            none={
-              online
-                ? {icon: 'inbox-outline', title: 'No request is waiting'}
-                : {
-                    icon: 'cloud-off-outline',
-                    title: 'New requests show when the network is back',
-                  }
-            }
             onSeeAll={() => navigate('Main', {screen: 'Requests'})}
           />
-          {asked && summary}
-          <Agenda
-            title="Today"
-            rentals={home.today}
-            card={MeetingCard}
-            none={{
-              icon: 'calendar-check-outline',
-              title: 'No hand-over or return today',
-            }}
+          <Agenda title="Today" rentals={home.today} card={MeetingCard} />
+          <FleetSummary
+            {...home}
+            onSeeCars={() => navigate('Main', {screen: 'Vehicles'})}
           />
-          {home.later.length > 0 && (
-            <Agenda
-              title="Coming up"
-              rentals={home.later}
-              card={MeetingCard}
-              onSeeAll={() => navigate('Main', {screen: 'Orders'})}
-            />
+          {home.requests.length === 0 && (
+            <Card variant="rows">
+              <Row {...(online ? NO_REQUEST : NO_NETWORK)} tone="neutral" />
+            </Card>
           )}
+          <Agenda
+            title="Coming up"
+            rentals={home.later}
+            card={MeetingCard}
+            onSeeAll={() => navigate('Main', {screen: 'Orders'})}
+          />
         </>
       )}
     </Screen>

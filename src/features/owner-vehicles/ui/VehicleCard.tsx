@@ -63,7 +63,7 @@ export function VehicleCard({car}: {car: RentalCar}): ReactNode {
           label="Edit or block dates"
           disabled={!mayList}
           onPress={() => navigate('CarEditor', {carId: car.id})}
-          className="flex-1"
+          className="flex-1 px-1"
         />
         <DeleteCar car={car} />
       </View>

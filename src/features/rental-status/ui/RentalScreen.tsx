@@ -1,4 +1,5 @@
-import type {ReactNode} from 'react';
+import {useEffect, useRef, type ReactNode} from 'react';
+import type {ScrollView} from 'react-native';
 import {canMove} from '@domain/orders/lifecycle';
 import {isRental, type Rental} from '@domain/rentals/rental';
 import {InspectButton} from '@/entities/car/ui/InspectButton';
@@ -24,6 +25,12 @@ function RentalStatus({rental}: {rental: Rental}): ReactNode {
   const side = useSide(rental);
   const next = useNextStep(rental);
   const owning = side === 'provider';
+  const page = useRef<ScrollView>(null);
+
+  // Cancel stands at the foot of the page, and what came of it at the top.
+  useEffect(() => {
+    page.current?.scrollTo({y: 0});
+  }, [rental.status]);
 
   function footer(): ReactNode {
     if (owning && rental.status === 'searching') {
@@ -36,7 +43,7 @@ function RentalStatus({rental}: {rental: Rental}): ReactNode {
   }
 
   return (
-    <Screen footer={footer()}>
+    <Screen scrollRef={page} footer={footer()}>
       <Progress rental={rental} side={side} />
       {!owning && <MoneyNotices order={rental} />}
       <Booking rental={rental} />
