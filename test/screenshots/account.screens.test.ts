@@ -67,7 +67,10 @@ test('the profile and saved places', async ({people, openPhone}) => {
   await tap('Use my location');
   await shoot('place-search-denied', 'Open settings');
   await page.getByLabel('Search places').fill('Thiruvanan');
-  await shoot('place-search-results', 'Towns and airports');
+  await shoot(
+    'place-search-results',
+    page.getByRole('button', {name: /^Thiruvananthapuram Kerala/}).last(),
+  );
   await tap(/^Thiruvananthapuram Kerala/);
   await page.getByLabel('Street or area').fill('Museum Road');
   await page
