@@ -24,7 +24,7 @@ const nameOf = ({first, last}: Earned): string =>
   first === last ? formatDay(first) : `Week of ${formatDay(first, 'D MMM')}`;
 
 const jobsBehind = (jobs: number): string =>
-  jobs > 0 ? `${counted(jobs, 'job')}, after Chowk’s 20%` : 'No jobs';
+  jobs > 0 ? `${counted(jobs, 'job')}, after Chowk’s 20%` : 'Nothing earned';
 
 export function ChartCard({chart}: {chart: EarningsChart}): ReactNode {
   const {title, status, total, bars, isLatest, goBack} = chart;
