@@ -45,6 +45,9 @@ export function HoursForm({edit, schedule}: Props): ReactNode {
       <Text variant="caption">
         {formatSlot(times)} · {formatMinutes(slotMinutes(times))}
       </Text>
+      {schedule.weeklyMinutes === 0 && (
+        <Notice message="Once you save hours, a day with none is a day off." />
+      )}
       {!!error && <Notice tone="danger" message={error} />}
       <View className="flex-row flex-wrap gap-2">
         {!adding && (
