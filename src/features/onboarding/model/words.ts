@@ -10,5 +10,5 @@ export const MODE_NAMES: Record<TravelMode, string> = {
 export const ONCE_APPROVED: Record<ProviderKind, string> = {
   driver: 'go online and take rides',
   delivery: 'go online and carry parcels',
-  owner: 'rent out your cars for rent',
+  owner: 'rent out your cars',
 };
