@@ -52,8 +52,8 @@ export async function findNearest<T extends Point & {cell: string}>(
         const isBeaten = nearest ? away >= bound : away > bound;
         end = isBeaten ? afterSpot(cutOffAt.cell) : afterCell(cutOffAt.cell);
         if (nearest || away > bound) {
- pace = slow(pace, cutOffAt, spacingOf(ranges, cutOffAt, page.length));
-}
+          pace = slow(pace, cutOffAt, spacingOf(ranges, cutOffAt, page.length));
+        }
       } else {
         pace = quicken(pace);
       }
