@@ -74,6 +74,8 @@ export function albumOf(phone: Phone) {
     ).toBeVisible();
     for (const {width, height, textSize} of [SMALL, USUAL]) {
       await dress({textSize});
+      // A sheet that is still sliding doesn't follow the window's new size.
+      await settle();
       await take(name, 'light', width, height);
       const flaws = await page.evaluate(findFlaws);
       if (width === USUAL.width) {

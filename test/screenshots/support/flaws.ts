@@ -35,6 +35,13 @@ export function findFlaws(): string[] {
     }
   }
 
+  for (const sheet of document.querySelectorAll('[role=dialog]')) {
+    const {top, bottom} = sheet.getBoundingClientRect();
+    if (inView(sheet) && top > 2 * TARGET && bottom > innerHeight + TARGET) {
+      flaws.push(`Half open: ${sheet.ariaLabel}`);
+    }
+  }
+
   const texts = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
   while (texts.nextNode()) {
     const text = texts.currentNode;
