@@ -56,10 +56,11 @@ export function PersonCard({order}: {order: Order}): ReactNode {
             <Text variant="caption">Account deleted</Text>
           )}
         </View>
-        {reachable && <ChatButton order={order} />}
+        {/* The number arrives late. After Chat, its button would push Chat from under a thumb. */}
         {!!phone && (
           <CallButton name={name} phone={phone} main={side === 'provider'} />
         )}
+        {reachable && <ChatButton order={order} />}
       </View>
       {side === 'provider' && order.vehicle && (
         <VehicleLine vehicle={order.vehicle} />
