@@ -77,13 +77,16 @@ export class Phone {
     }
   }
 
-  async switchOff() {
-    // The emulator would go on running a vanished page's queries at every write.
+  /** The emulator would go on running a vanished page's queries at every write. */
+  async hangUp() {
     // With the network cut there is no answer to wait for.
     await Promise.race([
       this.page.evaluate(() => window.remote.hangUp()),
       delay(SECOND),
     ]);
+  }
+
+  async switchOff() {
     await this.page.context().close();
     await askDesk('closeLink', this.id);
   }

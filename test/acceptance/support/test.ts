@@ -37,7 +37,7 @@ export const test = base.extend<Fixtures>({
 
   orders: ({area}, provide) => provide(ordersOf(area)),
 
-  async openPhone({browser, area, phoneOptions}, provide) {
+  async openPhone({browser, area, phoneOptions}, provide, info) {
     const phones: Phone[] = [];
     const complaints: string[] = [];
     await provide(async (person = null, own = {}) => {
@@ -48,6 +48,10 @@ export const test = base.extend<Fixtures>({
       await phone.switchOn(person, options);
       return phone;
     });
+    // Hanging up empties the page, and a failed test needs its picture.
+    if (info.errors.length === 0) {
+      await Promise.all(phones.map(phone => phone.hangUp()));
+    }
     await Promise.all(phones.map(phone => phone.switchOff()));
     expect(complaints, 'errors and warnings in the console').toEqual([]);
   },
