@@ -1,6 +1,5 @@
 import type {User} from '@domain/accounts/user';
 import {Refusal} from '@domain/contract/refusal';
-import {LIMITS} from '@domain/limits';
 import {SERVICE_NAMES} from '@domain/orders/order';
 import {HOUR, MINUTE} from '@domain/time';
 import {command} from '../core/atomically';
@@ -8,6 +7,7 @@ import {paceId} from '../core/pace';
 import type {Work} from '../core/work';
 import {clearTask, raiseTask} from '../operator/queue';
 import {endShifts} from '../providers/shift';
+import {carsOf} from '../rentals/listings';
 import {erase} from './erase';
 
 async function hasMoneyOpen(work: Work, uid: string): Promise<boolean> {
@@ -60,7 +60,7 @@ export const deleteAccount = command<'deleteAccount'>(async (work, uid) => {
   const [pace, profiles, cars] = await Promise.all([
     work.read('paces', paceOfOrders),
     endShifts(work, uid),
-    work.find('rentalCars', {ownerId: uid}, LIMITS.cars),
+    carsOf(work, uid),
   ]);
   work.put('paces', pace ?? {id: paceOfOrders, times: [], purgeAt: work.now});
   cars.forEach(car =>

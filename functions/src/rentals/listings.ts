@@ -32,7 +32,7 @@ export async function relist(
   );
 }
 
-const carsOf = (work: Work, ownerId: string): Promise<RentalCar[]> =>
+export const carsOf = (work: Work, ownerId: string): Promise<RentalCar[]> =>
   work.find('rentalCars', {ownerId}, LIMITS.cars);
 
 /** The step must have read and changed the owner's profile, so that no new car slips past it. */
