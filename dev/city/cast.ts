@@ -20,7 +20,12 @@ export const LOGINS = {
     role: 'delivery',
     vehicle: {class: 'bike', model: 'Honda Activa', plate: 'KA03JM7710'},
   },
-  owner: {name: 'Meera Nair', phone: '+919000000004', role: 'owner'},
+  owner: {
+    name: 'Meera Nair',
+    phone: '+919000000004',
+    role: 'owner',
+    vehicle: {class: 'mini', model: 'Maruti Suzuki Swift', plate: 'KA03NB2140'},
+  },
   applicant: {
     name: 'Suresh Gowda',
     phone: '+919000000005',
@@ -33,7 +38,12 @@ export const LOGINS = {
 /** They only give the logins someone to have dealt with. */
 export const EXTRAS = {
   customer: {name: 'Karthik Iyer', phone: '+919000000011', role: 'customer'},
-  owner: {name: 'Joseph D’Souza', phone: '+919000000012', role: 'owner'},
+  owner: {
+    name: 'Joseph D’Souza',
+    phone: '+919000000012',
+    role: 'owner',
+    vehicle: {class: 'mini', model: 'Tata Tiago EV', plate: 'KA03NB2753'},
+  },
 } satisfies Record<string, Identity>;
 
 const FLEET: [string, Identity['role'], VehicleClass, string, string][] = [

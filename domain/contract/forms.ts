@@ -4,7 +4,12 @@ import {parseLicence} from '../input/licence';
 import {parseName} from '../input/name';
 import {parsePlate} from '../input/plate';
 import {LIMITS, TEXT_LIMITS} from '../limits';
-import {PROVIDER_KINDS, TRAVEL_MODES} from '../providers/provider';
+import {
+  classesFor,
+  needsVehicle,
+  PROVIDER_KINDS,
+  TRAVEL_MODES,
+} from '../providers/provider';
 import {VEHICLE_CLASSES} from '../providers/vehicle';
 import {CAR_CATEGORIES, CAR_SEATS, FUELS, TRANSMISSIONS} from '../rentals/car';
 import {addDays, dayOf} from '../time';
@@ -28,10 +33,6 @@ export const profileForm = yup.object({
     .required(),
 });
 
-/** Drivers, and delivery persons who go by vehicle, give a licence and a vehicle. */
-export const needsVehicle = (kind: unknown, mode: unknown): boolean =>
-  kind === 'driver' || (kind === 'delivery' && mode === 'vehicle');
-
 const dropped = yup
   .mixed()
   .transform(() => null)
@@ -51,14 +52,18 @@ export const applicationForm = yup.object({
     ),
   vehicle: yup
     .object({
-      class: choice(VEHICLE_CLASSES, 'Choose your kind of vehicle.'),
+      class: choice(VEHICLE_CLASSES),
       model: text(TEXT_LIMITS.title).required('Enter the make and model.'),
       plate: typed(parsePlate),
     })
     .nullable()
     .when(['kind', 'mode'], ([kind, mode], schema) =>
       needsVehicle(kind, mode)
-        ? schema.required('Enter your vehicle.')
+        ? schema
+            .shape({
+              class: choice(classesFor(kind), 'Choose your kind of vehicle.'),
+            })
+            .required('Enter your vehicle.')
         : dropped,
     ),
 });

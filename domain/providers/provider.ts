@@ -1,7 +1,7 @@
 import type {Rated} from '../accounts/rating';
 import type {Instant} from '../time';
 import type {Slot} from './hours';
-import type {Vehicle} from './vehicle';
+import {VEHICLE_CLASSES, type Vehicle, type VehicleClass} from './vehicle';
 
 /** The kinds that go online and take jobs. */
 export const WORKER_KINDS = ['driver', 'delivery'] as const;
@@ -19,6 +19,14 @@ export type ApprovalStatus = (typeof APPROVAL_STATUSES)[number];
 
 export const TRAVEL_MODES = ['foot', 'bicycle', 'vehicle'] as const;
 export type TravelMode = (typeof TRAVEL_MODES)[number];
+
+/** Only a delivery person on foot or bicycle gives no licence and no vehicle. */
+export const needsVehicle = (kind: ProviderKind, mode: TravelMode): boolean =>
+  kind !== 'delivery' || mode === 'vehicle';
+
+/** An owner's vehicle is the first car that they mean to list. */
+export const classesFor = (kind: ProviderKind): VehicleClass[] =>
+  VEHICLE_CLASSES.filter(each => kind !== 'owner' || each !== 'bike');
 
 /** The two fields that the operator edits. */
 export interface Approval {

@@ -1,5 +1,6 @@
 import type {Page} from '@playwright/test';
 import {askForCode, openProfile} from './support/account';
+import {textbox} from './support/locators';
 import {expect, test} from './support/test';
 import {operator, sms} from './support/world';
 
@@ -80,24 +81,24 @@ test('a new driver is rejected, resubmits, and sees each decision live', async (
   await expect(page.getByRole('button', {name: 'Edit'})).toBeHidden();
 });
 
-test('a customer adds delivery by bicycle with no licence, and the draft outlasts a restart', async ({
+test('a customer adds delivery by bicycle with no licence, over a restart, and then a car to let, typing nothing twice', async ({
   people,
   openPhone,
 }) => {
   const phone = await openPhone(await people.customer());
   const {page} = phone;
-  async function addRole() {
+  async function addRole(name: string) {
     await openProfile(page);
     await page.getByRole('button', {name: 'Add a role'}).click();
-    await page.getByRole('button', {name: 'Delivery person'}).click();
+    await page.getByRole('button', {name}).click();
   }
 
-  await addRole();
+  await addRole('Delivery person');
   await page.getByRole('radio', {name: 'Bicycle'}).click();
   await expect(page.getByLabel('Driving licence number')).toBeHidden();
   await photographId(page);
   await phone.restart();
-  await addRole();
+  await addRole('Delivery person');
   await submit(page);
   await expectVerdict(page, 'Awaiting approval');
 
@@ -108,4 +109,18 @@ test('a customer adds delivery by bicycle with no licence, and the draft outlast
   ).toBeChecked();
   await page.getByRole('radio', {name: 'Customer'}).click();
   await expect(page.getByRole('button', {name: /^Taxi/})).toBeVisible();
+
+  await addRole('Car owner');
+  await page.getByLabel('Driving licence number').fill('KA01 20200012345');
+  await expect(page.getByRole('radio', {name: 'Bike'})).toBeHidden();
+  await page.getByRole('radio', {name: 'SUV'}).click();
+  await page.getByLabel('Make and model').fill('Tata Nexon EV');
+  await page.getByLabel('Number plate').fill('ka 5 mn 77');
+  await submit(page);
+  await page.getByRole('button', {name: 'Go to Home'}).click();
+  await page.getByRole('button', {name: 'Add a car'}).click();
+  await expect(textbox(page, 'Make')).toHaveValue('Tata');
+  await expect(textbox(page, 'Model')).toHaveValue('Nexon EV');
+  await expect(textbox(page, 'Number plate')).toHaveValue('KA 05 MN 0077');
+  await expect(page.getByRole('radio', {name: 'SUV'})).toBeChecked();
 });

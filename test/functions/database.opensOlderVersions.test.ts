@@ -6,6 +6,7 @@ import {MINUTE, SECOND} from '@domain/time';
 import {dump, restore, shapeOf} from '../fixtures/database';
 import {NEWEST, saved, VERSIONS} from '../fixtures/saved';
 import {playScene} from '../fixtures/scene';
+import {book, rental} from '../support/bookings';
 import {asDataUrl, picture} from '../support/people';
 import {inWorld, type World} from '../support/world';
 
@@ -123,6 +124,41 @@ describe.each(VERSIONS)('the database that %s saved', version => {
       expect(world.gateway.held()).toBe(
         held + sumBy(unpaid, ({total}) => total),
       );
+    }),
+  );
+
+  test(
+    'has owners with no licence or vehicle, who are approved, list and rent out as before',
+    inWorld(async world => {
+      const {now, uid: renterId, carId} = saved(version, 'scene');
+      await restore(world.db, saved(version, 'database'));
+      world.now = now;
+      const listing = () => world.read(`rentalCars/${carId}`);
+      const {ownerId} = await listing();
+      const profile = `providerProfiles/${ownerId}_owner`;
+      const before = await world.read(profile);
+      expect(before).toMatchObject({licenceNo: null, vehicle: null});
+
+      await world.write(profile, {status: 'pending'});
+      expect(await listing()).toMatchObject({listed: false});
+      await world.write(profile, {status: 'approved'});
+      await world.call(ownerId, 'saveCar', {
+        ...(await listing()),
+        ...(await world.read(`carDetails/${carId}`)),
+        carId,
+        dailyRate: 2200_00,
+      });
+      expect(await listing()).toMatchObject({listed: true, dailyRate: 2200_00});
+
+      const orderId = await book(
+        {call: (name, input) => world.call(renterId, name, input)},
+        rental(carId, '07-01', '07-02'),
+      );
+      await world.call(ownerId, 'approveRental', {orderId});
+      expect(await world.read(`orders/${orderId}`)).toMatchObject({
+        status: 'assigned',
+      });
+      expect(await world.read(profile)).toEqual({...before, lastSeen: now});
     }),
   );
 });

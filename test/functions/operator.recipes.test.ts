@@ -9,7 +9,15 @@ import {
   taxi,
   TAXI_FARE,
 } from '../support/bookings';
-import {apply, CENTRE, customer, north, owner, worker} from '../support/people';
+import {
+  apply,
+  carForm,
+  CENTRE,
+  customer,
+  north,
+  owner,
+  worker,
+} from '../support/people';
 import {refusalOf} from '../support/refusal';
 import {inWorld} from '../support/world';
 
@@ -51,6 +59,53 @@ test(
       online: false,
       cell: null,
     });
+  }),
+);
+
+test(
+  'approve an owner and their first car, which makes them no driver',
+  inWorld(async world => {
+    const [person, rider] = await Promise.all([
+      customer(world),
+      customer(world),
+    ]);
+    const application = await apply(person, 'owner');
+    for (const [change, refusal] of [
+      [{licenceNo: null}, /licence/],
+      [{vehicle: null}, /vehicle/],
+      [{vehicle: {...application.vehicle, class: 'bike'}}, /kind of vehicle/],
+    ]) {
+      expect(
+        await refusalOf(
+          person.call('applyAsProvider', {...application, ...change}),
+        ),
+      ).toMatch(refusal);
+    }
+    const car = await carForm(person);
+    await person.call('saveCar', car);
+    const isListed = async () =>
+      (await world.read(`rentalCars/${car.carId}`)).listed;
+
+    const [profile, vehicle] = await queue(world);
+    await world.write(profile, {status: 'approved'});
+    expect(await isListed()).toBe(false);
+    await world.write(vehicle, {status: 'approved'});
+    expect(await isListed()).toBe(true);
+
+    for (const [kind, refusal] of [
+      ['owner', /Choose one/],
+      ['driver', /Apply for this role/],
+    ]) {
+      expect(
+        await refusalOf(person.call('goOnline', {...CENTRE, kind})),
+      ).toMatch(refusal);
+    }
+    await book(rider, taxi());
+    expect(await world.list('offers')).toEqual([]);
+
+    await world.write(vehicle, {status: 'suspended'});
+    expect(await isListed()).toBe(false);
+    expect(await refusalOf(person.call('saveCar', car))).toMatch(/suspended/);
   }),
 );
 

@@ -77,8 +77,8 @@ export async function enrol(
   const application = await apply(person, kind, vehicleClass);
   const profile = `providerProfiles/${person.uid}_${kind}`;
   await world.write(profile, {status: 'approved'});
-  if (kind === 'driver') {
-    await world.write(`providerVehicles/${person.uid}_driver`, {
+  if (kind !== 'delivery') {
+    await world.write(`providerVehicles/${person.uid}_${kind}`, {
       status: 'approved',
     });
   }

@@ -1,7 +1,7 @@
 import {intersection, uniq} from 'es-toolkit';
 import {Refusal} from '@domain/contract/refusal';
 import {LIMITS} from '@domain/limits';
-import {profileId} from '@domain/providers/provider';
+import {profileId, standingOf} from '@domain/providers/provider';
 import type {RentalCar} from '@domain/rentals/car';
 import {cityProblem} from '@domain/rentals/city';
 import {dayOf, formatDay} from '@domain/time';
@@ -44,7 +44,7 @@ async function checkMayList(work: Work, uid: string): Promise<void> {
   if (!profile) {
     throw new Refusal('forbidden', 'Apply as a car owner first.');
   }
-  if (profile.status === 'suspended') {
+  if (standingOf(profile).status === 'suspended') {
     throw new Refusal('forbidden', 'Your account is suspended.');
   }
 }

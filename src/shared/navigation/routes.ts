@@ -39,7 +39,8 @@ export type StackRoutes = PlaceRoutes & {
   Chat: {orderId: string};
   Report: {orderId: string};
   Inspection: {orderId: string; stage: Stage};
-  CarEditor: {carId?: string};
+  /** `first`: the owner has no car yet. */
+  CarEditor: {carId?: string; first?: boolean};
   Onboarding: {kind: ProviderKind};
   SavedPlaces: undefined;
 };

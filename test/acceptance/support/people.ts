@@ -51,7 +51,16 @@ export function peopleOf(area: Area) {
     deliveryPerson: (options?: Options) =>
       make({name: 'Imran Pasha', role: 'delivery', ...options}),
     owner: (options?: Options) =>
-      make({name: 'Meera Nair', role: 'owner', ...options}),
+      make({
+        name: 'Meera Nair',
+        role: 'owner',
+        vehicle: {
+          class: 'mini',
+          model: 'Maruti Suzuki Swift',
+          plate: 'KA05MN4321',
+        },
+        ...options,
+      }),
     /** Lists a car in the test's town, and returns its id. */
     car: (owner: Person, listing?: Partial<Listing>) =>
       listCar(owner, {

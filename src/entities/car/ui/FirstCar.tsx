@@ -7,7 +7,10 @@ import {useMayList} from '../model/useMayList';
 /** What an owner with no car sees. */
 export function FirstCar(): ReactNode {
   const {navigate} = useNavigation();
-  const add = {label: 'Add a car', onPress: () => navigate('CarEditor', {})};
+  const add = {
+    label: 'Add a car',
+    onPress: () => navigate('CarEditor', {first: true}),
+  };
   return (
     <EmptyState
       picture={<ServiceArt service="rental" width={168} />}

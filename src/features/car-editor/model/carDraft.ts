@@ -2,6 +2,7 @@ import {pick} from 'es-toolkit';
 import {v4 as uuid} from 'uuid';
 import {formatPlate} from '@domain/input/plate';
 import type {AddressedPlace} from '@domain/places/place';
+import type {Vehicle, VehicleClass} from '@domain/providers/vehicle';
 import type {
   CarCategory,
   CarDetails,
@@ -9,6 +10,7 @@ import type {
   RentalCar,
   Transmission,
 } from '@domain/rentals/car';
+import {splitCarName} from '@domain/rentals/makes';
 import type {Day} from '@domain/time';
 import {keptStore} from '@/shared/storage/keptStore';
 import type {Drafts} from '@/shared/storage/useDraftOf';
@@ -57,6 +59,21 @@ export const blankDraft = (): CarDraft => ({
   city: '',
   place: null,
   blockedDates: [],
+});
+
+const CATEGORIES: Record<VehicleClass, CarCategory | null> = {
+  bike: null,
+  mini: 'compact',
+  sedan: 'sedan',
+  suv: 'suv',
+};
+
+/** Starts from the car that the owner applied with, so that nothing is typed twice. */
+export const firstDraft = (vehicle: Vehicle): CarDraft => ({
+  ...blankDraft(),
+  ...splitCarName(vehicle.model),
+  plate: formatPlate(vehicle.plate),
+  category: CATEGORIES[vehicle.class],
 });
 
 export const draftOf = ({car, details}: SavedCar): CarDraft => ({

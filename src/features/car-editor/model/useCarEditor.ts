@@ -5,6 +5,7 @@ import {CALLABLES, type Input} from '@domain/contract/callables';
 import {carName} from '@domain/rentals/car';
 import {useCarPhotos, type CarPhotos} from '@/entities/car/model/useCarPhotos';
 import {useOwnCars} from '@/entities/car/model/useOwnCars';
+import {useProfile} from '@/entities/provider/model/profiles';
 import {useSchemaForm, type SchemaForm} from '@/shared/actions/useSchemaForm';
 import {call} from '@/shared/firebase/call';
 import {useDraftOf, type Draft} from '@/shared/storage/useDraftOf';
@@ -13,6 +14,7 @@ import {
   blankDraft,
   carDrafts,
   draftOf,
+  firstDraft,
   type CarDraft,
   type SavedCar,
 } from './carDraft';
@@ -28,11 +30,15 @@ interface CarEditor extends CarForm {
   savedUnawares: boolean;
 }
 
-export function useCarEditor(saved?: SavedCar): CarEditor {
+export function useCarEditor(saved?: SavedCar, first = false): CarEditor {
   const navigation = useNavigation();
-  const draft = useDraftOf(carDrafts, saved?.car.id ?? 'new', () =>
-    saved ? draftOf(saved) : blankDraft(),
-  );
+  const appliedWith = useProfile('owner')?.vehicle;
+  const draft = useDraftOf(carDrafts, saved?.car.id ?? 'new', () => {
+    if (saved) {
+      return draftOf(saved);
+    }
+    return first && appliedWith ? firstDraft(appliedWith) : blankDraft();
+  });
   const editor = useSchemaForm({
     schema: CALLABLES.saveCar,
     draft: draft.store,

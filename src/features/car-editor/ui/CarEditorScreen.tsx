@@ -31,11 +31,11 @@ export function CarEditorScreen({
   navigation,
   route,
 }: ScreenProps<'CarEditor'>): ReactNode {
-  const {carId} = route.params;
+  const {carId, first} = route.params;
   useLayoutEffect(() => {
     if (carId) {
       navigation.setOptions({title: 'Edit car'});
     }
   }, [navigation, carId]);
-  return carId ? <SavedCarForm carId={carId} /> : <CarForm />;
+  return carId ? <SavedCarForm carId={carId} /> : <CarForm first={first} />;
 }

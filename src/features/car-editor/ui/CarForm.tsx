@@ -15,9 +15,14 @@ import {PlaceFields} from './PlaceFields';
 import {RateField} from './RateField';
 import {RestoredDraft} from './RestoredDraft';
 
-export function CarForm({saved}: {saved?: SavedCar}): ReactNode {
+interface Props {
+  saved?: SavedCar;
+  first?: boolean;
+}
+
+export function CarForm({saved, first}: Props): ReactNode {
   const {form, draft, photos, submit, busy, error, savedUnawares} =
-    useCarEditor(saved);
+    useCarEditor(saved, first);
   const {control} = form;
   // An owner comes back to a saved car most often for its dates, so there they go first.
   const dates = (

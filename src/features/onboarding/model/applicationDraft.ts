@@ -1,5 +1,10 @@
+import {partition} from 'es-toolkit';
 import {formatPlate} from '@domain/input/plate';
-import type {ProviderKind, TravelMode} from '@domain/providers/provider';
+import {
+  classesFor,
+  type ProviderKind,
+  type TravelMode,
+} from '@domain/providers/provider';
 import type {VehicleClass} from '@domain/providers/vehicle';
 import {useProfiles} from '@/entities/provider/model/profiles';
 import {keptStore} from '@/shared/storage/keptStore';
@@ -20,14 +25,18 @@ const drafts = keptStore<Drafts<Application>>(
 
 /** What was last sent for this role or, failing that, for another. */
 function lastSent(kind: ProviderKind): Application {
-  const {profiles} = useProfiles.getState();
-  const sent = profiles?.find(each => each.kind === kind) ?? profiles?.[0];
-  const vehicle = sent?.vehicle;
+  const sent = partition(
+    useProfiles.getState().profiles ?? [],
+    each => each.kind === kind,
+  ).flat();
+  const vehicle = sent
+    .map(each => each.vehicle)
+    .find(each => each && classesFor(kind).includes(each.class));
   return {
     kind,
-    mode: sent?.mode ?? 'vehicle',
-    idPhotoKey: sent?.idPhotoKey ?? null,
-    licenceNo: sent?.licenceNo ?? '',
+    mode: sent[0]?.mode ?? 'vehicle',
+    idPhotoKey: sent[0]?.idPhotoKey ?? null,
+    licenceNo: sent.find(each => each.licenceNo)?.licenceNo ?? '',
     vehicle: {
       class: vehicle?.class ?? null,
       model: vehicle?.model ?? '',

@@ -1,7 +1,7 @@
 import {useController, useWatch} from 'react-hook-form';
 import type {Input} from '@domain/contract/callables';
-import {applicationForm, needsVehicle} from '@domain/contract/forms';
-import type {ProviderKind} from '@domain/providers/provider';
+import {applicationForm} from '@domain/contract/forms';
+import {needsVehicle, type ProviderKind} from '@domain/providers/provider';
 import {
   usePhotoUploads,
   type PhotoUploads,

@@ -92,7 +92,7 @@ export function ApplicationForm({kind, onSent}: Props): ReactNode {
           />
         )}
       </Section>
-      {hasVehicle && <VehicleFields form={form} />}
+      {hasVehicle && <VehicleFields kind={kind} form={form} />}
     </Screen>
   );
 }

@@ -27,7 +27,7 @@ export function ApplicationIntro({kind}: {kind: ProviderKind}): ReactNode {
   ) : (
     <Notice
       tone="warning"
-      message="New details need approval again, and you can’t take work until then."
+      message={`New details need approval again, and ${kind === 'owner' ? 'your cars are hidden' : 'you can’t take work'} until then.`}
     />
   );
 }

@@ -1,10 +1,7 @@
 import type {ReactNode} from 'react';
 import {useController} from 'react-hook-form';
-import {
-  CLASS_NAMES,
-  VEHICLE_CLASSES,
-  type VehicleClass,
-} from '@domain/providers/vehicle';
+import {classesFor, type ProviderKind} from '@domain/providers/provider';
+import {CLASS_NAMES, type VehicleClass} from '@domain/providers/vehicle';
 import {VehicleArt} from '@/shared/ui/art/VehicleArt';
 import {ChoiceCards} from '@/shared/ui/ChoiceCards';
 import {FormField} from '@/shared/ui/FormField';
@@ -18,24 +15,26 @@ const EXAMPLES: Record<VehicleClass, string> = {
   suv: 'Ertiga, Innova',
 };
 
-const CLASSES = VEHICLE_CLASSES.map(value => ({
-  value,
-  title: CLASS_NAMES[value],
-  subtitle: `Like ${EXAMPLES[value]}`,
-  picture: <VehicleArt kind={value} width={64} />,
-}));
+interface Props extends Pick<ApplicationState, 'form'> {
+  kind: ProviderKind;
+}
 
-export function VehicleFields({
-  form,
-}: Pick<ApplicationState, 'form'>): ReactNode {
+export function VehicleFields({kind, form}: Props): ReactNode {
   const {control} = form;
   const {field, fieldState} = useController({control, name: 'vehicle.class'});
+  const classes = classesFor(kind).map(value => ({
+    value,
+    title: CLASS_NAMES[value],
+    subtitle: `Like ${EXAMPLES[value]}`,
+    picture: <VehicleArt kind={value} width={64} />,
+  }));
   return (
-    <Section title="Your vehicle">
+    <Section
+      title={kind === 'owner' ? 'The first car you’ll list' : 'Your vehicle'}>
       <ChoiceCards
         hideLabel
         label="Kind of vehicle"
-        options={CLASSES}
+        options={classes}
         value={field.value}
         onChange={field.onChange}
         error={fieldState.error?.message}
