@@ -54,10 +54,9 @@ const LANES: Step[][] = [
     {script: 'test:unit', runner: JEST},
     {script: 'test:functions', runner: JEST, stack: 2},
     {script: 'test:rules', runner: JEST, stack: 3},
-    {script: 'typecheck'},
-    {script: 'lint'},
-    {script: 'bundle'},
   ],
+  [{script: 'bundle'}],
+  [{script: 'typecheck'}, {script: 'lint'}],
 ];
 
 const totals = ({passed, failed}: Count) =>
@@ -76,12 +75,14 @@ async function run({script, runner, stack = 0}: Step) {
         ...process.env,
         CHOWK_PORT_BASE: String(PORT_BASE + stack * PORTS_PER_STACK),
         PLAYWRIGHT_JSON_OUTPUT_FILE: report,
+        // A suite ends before Java's optimising compiler repays its work.
+        JDK_JAVA_OPTIONS: '-XX:TieredStopAtLevel=1',
       },
       stdio: ['ignore', log.fd, log.fd],
     },
   );
   if (!runner && child.pid) {
-    // A check has no deadline to miss, so it gives way to the browser tests.
+    // A check has no deadline to miss, so it gives way to the suites.
     setPriority(child.pid, constants.priority.PRIORITY_LOW);
   }
   await once(child, 'exit');
