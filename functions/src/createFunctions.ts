@@ -32,6 +32,12 @@ const SIGN_IN_SECRET = defineSecret('SIGN_IN_SECRET');
 /** A little over the schedule's minute, so that one run lasts until the next has started. */
 const LOOP_LENGTH = 65 * SECOND;
 
+/** Where every function runs, and the secrets that it may read. */
+const placement = ({secrets = []}: Server, signsIn = false) => ({
+  region: REGION,
+  secrets: signsIn ? [SIGN_IN_SECRET, ...secrets] : secrets,
+});
+
 function callerOf({auth, rawRequest}: CallableRequest<unknown>): Caller {
   // Google's front end appends the true address; the caller may have made up any before it.
   const address =
@@ -41,12 +47,8 @@ function callerOf({auth, rawRequest}: CallableRequest<unknown>): Caller {
 
 function callable(server: Server, name: CallableName): unknown {
   const signsIn = name === 'requestCode' || name === 'verifyCode';
-  const secrets = [
-    ...(signsIn ? [SIGN_IN_SECRET] : []),
-    ...(server.secrets ?? []),
-  ];
   return onCall<unknown>(
-    {region: REGION, timeoutSeconds: 30, secrets},
+    {...placement(server, signsIn), timeoutSeconds: 30},
     async request => {
       try {
         return await answer(server, name, callerOf(request), request.data);
@@ -67,10 +69,9 @@ function callable(server: Server, name: CallableName): unknown {
 
 function trigger(server: Server, name: Watched): unknown {
   const options = {
-    region: REGION,
+    ...placement(server),
     document: `${name}/{id}`,
     retry: true,
-    secrets: server.secrets ?? [],
   } as const;
   const fields = WATCHED_FIELDS[name];
   if (!fields) {
@@ -109,12 +110,7 @@ export function createFunctions(
   return {
     ...Object.fromEntries([...callables, ...triggers]),
     deadlines: onSchedule(
-      {
-        region: REGION,
-        schedule: '* * * * *',
-        timeoutSeconds: 120,
-        secrets: server.secrets ?? [],
-      },
+      {...placement(server), schedule: '* * * * *', timeoutSeconds: 120},
       async () => {
         await Promise.all([
           // Gives a new project its rates record.
