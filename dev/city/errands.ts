@@ -4,7 +4,9 @@ import type {Input} from '@domain/contract/callables';
 import {needsPhoto, needsPin, type JobStep} from '@domain/orders/jobSteps';
 import type {Order, PayMethod} from '@domain/orders/order';
 import {read} from '../functions/localServer';
-import {upload, type Call, type Person} from './people';
+import type {Call} from '../steps/call';
+import {quoted} from '../steps/ordering';
+import {upload, type Person} from './people';
 import {carPictures} from './pictures/car';
 import {parcel} from './pictures/things';
 
@@ -22,12 +24,9 @@ export async function book(
   form: Partial<Booking>,
   method: PayMethod | null = 'online',
 ): Promise<string> {
-  const booking = form as Booking;
-  const {prices} = await call('quote', {trip: booking});
-  const chosen: unknown[] = [...Object.values(form), 'car'];
-  const total = prices.find(price => chosen.includes(price.choice))?.total;
-  const orderId = randomUUID();
-  await call('placeOrder', {orderId, booking, total});
+  const request = await quoted(call, form as Booking);
+  const {orderId, total} = request;
+  await call('placeOrder', request);
   if (method) {
     await call('payOrder', {orderId, method, total});
   }

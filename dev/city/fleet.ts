@@ -2,6 +2,7 @@ import {LIMITS} from '@domain/limits';
 import type {Order} from '@domain/orders/order';
 import {metresBetween, type Point} from '@domain/places/geo';
 import {fromStored} from '@domain/records/stored';
+import {askDesk} from '../desk/client';
 import type {Stop} from '../emulators/startEmulators';
 import {find, localServer} from '../functions/localServer';
 import {BENGALURU} from './bengaluru';
@@ -46,7 +47,7 @@ async function startFleet(): Promise<Stop> {
   for (const [index, identity] of SIMULATED.entries()) {
     const provider = new SimulatedProvider(
       identity,
-      await headlessPhone(identity.phone),
+      await headlessPhone(await askDesk('signInToken', identity.phone)),
       around(BENGALURU.Ulsoor, WAITING_METRES, index),
     );
     await provider.startShift();

@@ -1,4 +1,5 @@
 import {delay, noop} from 'es-toolkit';
+import {doc, onSnapshot, setLogLevel} from 'firebase/firestore';
 import {TIMES} from '@domain/limits';
 import type {Order} from '@domain/orders/order';
 import {pingOf} from '@domain/orders/ping';
@@ -9,6 +10,9 @@ import {hasReached, towards} from './driving';
 import {orderOf, takeStep} from './errands';
 import type {HeadlessPhone} from './headlessPhone';
 import type {Identity} from './people';
+
+// A ping that races a cancellation is refused, which the SDK would log as an error.
+setLogLevel('silent');
 
 // Whatever its length, a trip takes about a minute.
 const PAUSE = 4 * SECOND;
@@ -33,15 +37,11 @@ export class SimulatedProvider {
       () => this.waitAt(this.position),
       TIMES.heartbeat,
     );
-    this.stopListening = this.phone.onOffer(({orderId}) => {
-      const job: Promise<void> = Promise.resolve(this.job)
-        .then(() => this.work(orderId))
-        .catch(error => this.explain(orderId, error))
-        .finally(() => {
-          this.job = this.job === job ? null : this.job;
-          this.waitAt(this.position);
-        });
-      this.job = job;
+    const {db, uid} = this.phone;
+    this.stopListening = onSnapshot(doc(db, 'offers', uid), offer => {
+      if (offer.exists()) {
+        this.take(offer.get('orderId'));
+      }
     });
   }
 
@@ -71,6 +71,17 @@ export class SimulatedProvider {
     return this.phone.call(name, {...this.position, kind});
   }
 
+  private take(orderId: string): void {
+    const job: Promise<void> = Promise.resolve(this.job)
+      .then(() => this.work(orderId))
+      .catch(error => this.explain(orderId, error))
+      .finally(() => {
+        this.job = this.job === job ? null : this.job;
+        this.waitAt(this.position);
+      });
+    this.job = job;
+  }
+
   private async work(orderId: string): Promise<void> {
     await delay(PAUSE);
     await this.phone.call('acceptOffer', {orderId});
@@ -90,12 +101,17 @@ export class SimulatedProvider {
 
   private async drive(order: Order, stop: Point, pings: number): Promise<void> {
     const stride = metresBetween(this.position, stop) / pings;
-    await this.phone.ping(pingOf(order, this.position, Date.now()));
+    await this.ping(order);
     while (!hasReached(this.position, stop)) {
       await delay(TIMES.ping);
       this.position = towards(this.position, stop, stride);
-      await this.phone.ping(pingOf(order, this.position, Date.now()));
+      await this.ping(order);
     }
+  }
+
+  private ping(order: Order): Promise<void> {
+    const {id, ...ping} = pingOf(order, this.position, Date.now());
+    return this.phone.write(`locationPings/${id}`, ping);
   }
 
   /** Being cancelled on is part of the work; anything else is worth a line. */

@@ -1,21 +1,11 @@
 import {keyBy} from 'es-toolkit';
 import {standingOf, type Approval} from '@domain/providers/provider';
-import {find, localServer, read} from '../functions/localServer';
+import {find, localServer} from '../functions/localServer';
+import {writeDecision} from '../steps/joining';
 import type {Applicant} from './types';
 
-/** Writes the fields that an operator edits in the console, and no others. */
-export async function decide(
-  profileId: string,
-  {status, reason}: Approval,
-): Promise<void> {
-  const {db} = localServer;
-  const batch = db.batch();
-  batch.update(db.doc(`providerProfiles/${profileId}`), {status, reason});
-  if (await read('providerVehicles', profileId)) {
-    batch.update(db.doc(`providerVehicles/${profileId}`), {status, reason});
-  }
-  await batch.commit();
-}
+export const decide = (profileId: string, approval: Approval): Promise<void> =>
+  writeDecision(localServer, profileId, approval);
 
 export async function reply(reportId: string, text: string): Promise<void> {
   await localServer.db

@@ -2,9 +2,10 @@ import {randomUUID} from 'node:crypto';
 import fc from 'fast-check';
 import {CALLABLES, PUBLIC_CALLABLES} from '@domain/contract/callables';
 import {Refusal} from '@domain/contract/refusal';
+import {asDataUrl} from '../../dev/steps/photos';
 import {courier, outstation, taxi, TAXI_FARE} from '../support/bookings';
 import {gatherCast} from '../support/cast';
-import {asDataUrl, CENTRE, picture} from '../support/people';
+import {CENTRE, picture} from '../support/people';
 import {createWorld} from '../support/world';
 
 const world = createWorld();

@@ -1,4 +1,3 @@
-import {randomUUID} from 'node:crypto';
 import {sortBy, sumBy} from 'es-toolkit';
 import {needsPhoto, needsPin} from '@domain/orders/jobSteps';
 import {SERVICES} from '@domain/orders/order';
@@ -7,23 +6,11 @@ import {dump, restore, shapeOf} from '../fixtures/database';
 import {NEWEST, saved, VERSIONS} from '../fixtures/saved';
 import {playScene} from '../fixtures/scene';
 import {book, rental} from '../support/bookings';
-import {asDataUrl, picture} from '../support/people';
+import {personOf} from '../support/people';
 import {inWorld, type World} from '../support/world';
 
 // Each test makes some hundred calls in turn.
 jest.setTimeout(5 * MINUTE);
-
-async function photoBy(world: World, uid, orderId) {
-  const photoKey = randomUUID();
-  const dataUrl = asDataUrl(await picture().toBuffer());
-  await world.call(uid, 'uploadPhoto', {
-    photoKey,
-    purpose: 'order',
-    orderId,
-    dataUrl,
-  });
-  return photoKey;
-}
 
 async function findProvider(world: World, {id: orderId, kind, pickup}) {
   for (const profile of await world.list('providerProfiles')) {
@@ -46,7 +33,7 @@ async function finishTrip(world: World, order) {
       await world.call(uid, 'checkPin', {orderId, pin});
     }
     const photoKey = needsPhoto(order, step)
-      ? await photoBy(world, uid, orderId)
+      ? await personOf(world, uid).upload('order', orderId)
       : null;
     await world.call(uid, 'advanceJob', {
       orderId,
@@ -59,7 +46,9 @@ async function finishTrip(world: World, order) {
 
 async function finishRental(world: World, {id: orderId, providerId}) {
   for (const stage of ['handover', 'return']) {
-    const photoKeys = [await photoBy(world, providerId, orderId)];
+    const photoKeys = [
+      await personOf(world, providerId).upload('order', orderId),
+    ];
     await world.call(providerId, 'inspectCar', {
       orderId,
       stage,
@@ -151,7 +140,7 @@ describe.each(VERSIONS)('the database that %s saved', version => {
       expect(await listing()).toMatchObject({listed: true, dailyRate: 2200_00});
 
       const orderId = await book(
-        {call: (name, input) => world.call(renterId, name, input)},
+        personOf(world, renterId),
         rental(carId, '07-01', '07-02'),
       );
       await world.call(ownerId, 'approveRental', {orderId});

@@ -1,6 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import sharp from 'sharp';
-import {asDataUrl, customer, picture} from '../support/people';
+import {asDataUrl} from '../../dev/steps/photos';
+import {customer, picture} from '../support/people';
 import {refusalOf} from '../support/refusal';
 import {inWorld} from '../support/world';
 

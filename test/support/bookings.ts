@@ -1,5 +1,5 @@
-import {randomUUID} from 'node:crypto';
 import {instantOf} from '@domain/time';
+import {quoted} from '../../dev/steps/ordering';
 import {CENTRE, customer, north, worker, type Person} from './people';
 import type {World} from './world';
 
@@ -48,16 +48,10 @@ export const rental = (carId, from, to) => ({
 });
 
 /** Quotes and confirms a booking, which then awaits payment. */
-export async function place(
-  person: Person,
-  booking,
-  orderId: string = randomUUID(),
-) {
-  const {prices} = await person.call('quote', {trip: booking, orderId});
-  const {total} = prices.find(
-    ({choice}) => choice === (booking.size ?? booking.vehicleClass ?? 'car'),
-  );
-  await person.call('placeOrder', {orderId, booking, total});
+export async function place(person: Person, booking, id?: string) {
+  const request = await quoted(person.call, booking, id);
+  const {orderId, total} = request;
+  await person.call('placeOrder', request);
   return {
     orderId,
     total,

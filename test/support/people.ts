@@ -3,7 +3,9 @@ import sharp from 'sharp';
 import {pingOf} from '@domain/orders/ping';
 import {toStored} from '@domain/records/stored';
 import {offset} from '../../dev/city/driving';
-import {signIn} from '../../dev/city/signIn';
+import {applicationOf, approve, signUp} from '../../dev/steps/joining';
+import {uploadJpeg} from '../../dev/steps/photos';
+import {SAMPLE_CAR} from './sampleCar';
 import type {World} from './world';
 
 export const CENTRE = {
@@ -20,11 +22,16 @@ export const north = (metres: number, label = 'Up the road') => ({
   label,
 });
 
-export const asDataUrl = (jpeg: Buffer) =>
-  `data:image/jpeg;base64,${jpeg.toString('base64')}`;
-
 export const picture = (width = 32, height = 24, background = '#c03') =>
   sharp({create: {width, height, channels: 3, background}}).jpeg();
+
+/** Someone who already has an account. */
+export function personOf(world: World, uid: string) {
+  const call = (callable, input = {}) => world.call(uid, callable, input);
+  const upload = async (purpose, orderId?: string) =>
+    uploadJpeg(call, purpose, await picture().toBuffer(), orderId);
+  return {uid, call, upload};
+}
 
 let people = 0;
 
@@ -32,38 +39,28 @@ let people = 0;
 export async function customer(world: World, name = 'Asha Rao') {
   const serial = ++people;
   const phone = `+9198${String(serial).padStart(8, '0')}`;
-  const uid = await signIn(world.server, phone);
-  const call = (callable, input = {}) => world.call(uid, callable, input);
-  await call('setUpProfile', {name, roles: ['customer']});
+  const uid = await signUp(world.server, {name, phone, role: 'customer'});
   return {
-    uid,
+    ...personOf(world, uid),
     phone,
     name,
-    call,
     plate: `KA01AB${1000 + serial}`,
-    async upload(purpose, orderId: string | null = null) {
-      const photoKey = randomUUID();
-      await call('uploadPhoto', {
-        photoKey,
-        purpose,
-        orderId,
-        dataUrl: asDataUrl(await picture().toBuffer()),
-      });
-      return photoKey;
-    },
   };
 }
 
 export type Person = Awaited<ReturnType<typeof customer>>;
 
 export async function apply(person: Person, kind, vehicleClass = 'mini') {
-  const application = {
-    kind,
-    mode: kind === 'driver' ? 'vehicle' : 'bicycle',
-    idPhotoKey: await person.upload('id'),
-    licenceNo: 'KA01 20190012345',
-    vehicle: {class: vehicleClass, model: 'Maruti Swift', plate: person.plate},
+  const vehicle = {
+    class: vehicleClass,
+    model: 'Maruti Swift',
+    plate: person.plate,
   };
+  const application = applicationOf(
+    kind,
+    await person.upload('id'),
+    kind === 'delivery' ? null : vehicle,
+  );
   await person.call('applyAsProvider', application);
   return application;
 }
@@ -75,13 +72,8 @@ export async function enrol(
   vehicleClass = 'mini',
 ) {
   const application = await apply(person, kind, vehicleClass);
+  await approve(world.server, person.uid, kind);
   const profile = `providerProfiles/${person.uid}_${kind}`;
-  await world.write(profile, {status: 'approved'});
-  if (kind !== 'delivery') {
-    await world.write(`providerVehicles/${person.uid}_${kind}`, {
-      status: 'approved',
-    });
-  }
   return {...person, kind, profile, application};
 }
 
@@ -120,18 +112,9 @@ export async function worker(
 export async function carForm(person: Person, more = {}) {
   return {
     carId: randomUUID(),
-    make: 'Tata',
-    model: 'Nexon',
-    year: 2024,
-    category: 'suv',
-    seats: 5,
-    transmission: 'manual',
-    fuel: 'petrol',
-    dailyRate: 2000_00,
+    ...SAMPLE_CAR,
     plate: person.plate,
-    city: 'Bengaluru, Karnataka',
     place: {...CENTRE, address: 'Garage 7, Lavelle Court'},
-    blockedDates: [],
     photoKeys: [await person.upload('car')],
     ...more,
   };

@@ -4,8 +4,8 @@ import {getAuth} from 'firebase-admin/auth';
 import {getFirestore} from 'firebase-admin/firestore';
 import {fromStored, toStored} from '@domain/records/stored';
 import {instantOf} from '@domain/time';
-import {codeIn} from '../../dev/city/signIn';
-import {answer} from '../../functions/src/answer';
+import {callAs} from '../../dev/steps/call';
+import {codeIn} from '../../dev/steps/joining';
 import {drainDeadlines} from '../../functions/src/deadlines';
 import {TRIGGERS} from '../../functions/src/triggers';
 import {createGateway} from './gateway';
@@ -35,8 +35,8 @@ export function createWorld(now = instantOf('2027-05-20', '10:00')) {
 
     codeSentTo: phone => codeIn(texts.get(phone)!),
 
-    call: async (uid, name, input = {}, address = '203.0.113.1') =>
-      (await answer(world.server, name, {uid, address}, input)).reply,
+    call: (uid, name, input = {}, address = '203.0.113.1') =>
+      callAs(world.server, uid, address)(name, input),
 
     /** Moves the clock on, and does what has fallen due. */
     async pass(ms: number) {

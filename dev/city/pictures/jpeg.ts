@@ -6,6 +6,3 @@ export const toJpeg = memoize((drawing: string): Promise<Buffer> => {
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="960" height="640">${drawing}</svg>`;
   return sharp(Buffer.from(svg)).jpeg({quality: 88}).toBuffer();
 });
-
-export const toDataUrl = async (drawing: string): Promise<string> =>
-  `data:image/jpeg;base64,${(await toJpeg(drawing)).toString('base64')}`;

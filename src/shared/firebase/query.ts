@@ -35,12 +35,13 @@ const stored = (field: string, value: unknown): unknown =>
 
 export function toFirestoreQuery<Name extends CollectionName>(
   given: Query<Name>,
+  db = firebase().db,
 ): FirestoreQuery {
   const [sorted, direction] = given.orderBy ?? [];
   const cursor = (item: Collections[Name]): unknown[] =>
     sorted ? [stored(sorted, item[sorted]), item.id] : [item.id];
   return query(
-    collection(firebase().db, given.from),
+    collection(db, given.from),
     ...given.where.map(([field, is, value]) =>
       where(field, is, stored(field, value)),
     ),

@@ -1,10 +1,10 @@
 import {expect} from '@playwright/test';
 import type {Person} from '../../../dev/city/people';
-import {codeIn} from '../../../dev/city/signIn';
 import {askDesk} from '../../../dev/desk/client';
 import {decide} from '../../../dev/desk/operator';
 import type {GatewayOutcome, GatewayPlan} from '../../../dev/desk/types';
 import {find, localServer, read} from '../../../dev/functions/localServer';
+import {codeIn} from '../../../dev/steps/joining';
 
 export const sms = {
   /** Newest first. */
