@@ -1,4 +1,4 @@
-import {isEqual, noop} from 'es-toolkit';
+import {isEqual} from 'es-toolkit';
 import {
   doc,
   onSnapshot,
@@ -23,6 +23,7 @@ export const stopAll =
 
 const WITH_METADATA = {includeMetadataChanges: true};
 const FIRST_ANSWER = 8 * SECOND;
+const AFTER_FAILURE = 10 * SECOND;
 
 /**
  * Passes on each change, from the server's first answer on. Before that the
@@ -65,13 +66,29 @@ function listen<Snapshot extends DocumentSnapshot | QuerySnapshot, Value>(
   return stopAll(unsubscribe, () => clearTimeout(late));
 }
 
-/** Gives null for a document that doesn't exist, or is not this person's to read. */
+/** The SDK ends a listener that fails, and one behind the screens has no Retry button. */
+function persistently(watch: (onError: () => void) => Stop): Stop {
+  let stop = watch(pause);
+  function pause(): void {
+    const timer = setTimeout(() => (stop = watch(pause)), AFTER_FAILURE);
+    stop = () => clearTimeout(timer);
+  }
+  return () => stop();
+}
+
+/**
+ * Gives null for a document that doesn't exist, or is not this person's to read.
+ * With no `onError`, it starts again after a failure.
+ */
 export function watchDoc<Name extends CollectionName>(
   from: Name,
   id: string,
   onValue: (value: Collections[Name] | null) => void,
-  onError: (error: Error) => void = noop,
+  onError?: (error: Error) => void,
 ): Stop {
+  if (!onError) {
+    return persistently(fail => watchDoc(from, id, onValue, fail));
+  }
   return listen<DocumentSnapshot, Collections[Name] | null>(
     (next, fail) =>
       onSnapshot(doc(firebase().db, from, id), WITH_METADATA, next, fail),
@@ -81,11 +98,15 @@ export function watchDoc<Name extends CollectionName>(
   );
 }
 
+/** With no `onError`, it starts again after a failure. */
 export function watchQuery<Name extends CollectionName>(
   query: Query<Name>,
   onValue: (items: Collections[Name][]) => void,
-  onError: (error: Error) => void = noop,
+  onError?: (error: Error) => void,
 ): Stop {
+  if (!onError) {
+    return persistently(fail => watchQuery(query, onValue, fail));
+  }
   return listen<QuerySnapshot, Collections[Name][]>(
     (next, fail) =>
       onSnapshot(toFirestoreQuery(query), WITH_METADATA, next, fail),
