@@ -169,10 +169,13 @@ test('a taxi trip that is too far carries over into Outstation, beside the cheap
   await expect(placeField(page, 'Origin')).toContainText(area.town.name);
   await expect(placeField(page, 'Destination')).toContainText('Hill Fort');
 
+  await expect(radio(page, /^Mini/)).toHaveText(/₹1,650$/);
   await radio(page, 'Round trip').click();
   await pickMoment(page, 'Start', START);
+  await expect(radio(page, /^Mini/)).toHaveText(/₹3,300\+$/);
+  await expect(shown(page, 'Nights are extra')).toBeVisible();
   await pickMoment(page, 'Return', RETURN);
-  await expect(radio(page, /^Mini/)).toContainText('₹3,900');
+  await expect(radio(page, /^Mini/)).toHaveText(/₹3,900$/);
   const selfDrive = button(page, /self-drive/);
   await expect(selfDrive).toContainText(/₹3,000.*Swift.*2 days/);
   await phone.expectAccessible();

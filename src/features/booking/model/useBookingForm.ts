@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {isEqual, mapValues, noop, pick} from 'es-toolkit';
+import {identity, isEqual, mapValues, noop, pick} from 'es-toolkit';
 import {useRef, useState, type ComponentProps, type RefObject} from 'react';
 import type {Path, PathValue} from 'react-hook-form';
 import type {ScrollView} from 'react-native';
@@ -36,6 +36,8 @@ interface Options<Draft> {
   /** Stand in for what the customer has not chosen. They are never kept, so they can't go stale. */
   defaults: Partial<Draft>;
   choiceOf: (values: Draft) => Price['choice'] | null;
+  /** What to ask the price of, where that can be told before the form is complete. */
+  toPrice?: (values: Draft, now: Instant) => Draft;
   labels?: Record<End, string>;
 }
 
@@ -61,6 +63,7 @@ export function useBookingForm<Draft extends TripDraft>({
   useDraft,
   defaults,
   choiceOf,
+  toPrice = identity,
   labels = END_NAMES,
 }: Options<Draft>): BookingForm<Draft> {
   const navigation = useNavigation();
@@ -82,8 +85,10 @@ export function useBookingForm<Draft extends TripDraft>({
   const problems = problemsIn(schema, values, now);
   const priced = Object.keys(TRIPS[values.service].fields) as (keyof Draft &
     string)[];
-  const isTrip = priced.every(name => !problems[name]);
-  const quoting = useQuote(isTrip ? (pick(values, priced) as Trip) : null);
+  const trip = toPrice(values, now);
+  const faults = trip === values ? problems : problemsIn(schema, trip, now);
+  const isTrip = priced.every(name => !faults[name]);
+  const quoting = useQuote(isTrip ? (pick(trip, priced) as Trip) : null);
   const price = priceOf(quoting, choiceOf(values));
 
   async function place(booking: Booking<Draft['service']>): Promise<void> {

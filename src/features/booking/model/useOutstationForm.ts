@@ -9,11 +9,14 @@ import {
 import type {NextStep} from '@/entities/order/model/nextStep';
 import type {Openable} from '@/shared/ui/DateTimeField';
 import {startField, type MomentField} from './startField';
+import {isUndated, withSomeDates} from './undatedTrip';
 import {useBookingForm, type BookingForm} from './useBookingForm';
 
 interface OutstationForm extends BookingForm<OutstationDraft> {
   start: MomentField;
   end: MomentField;
+  /** The prices lack the driver's allowance, as the nights are not known yet. */
+  nightsExtra: boolean;
 }
 
 export function useOutstationForm(): OutstationForm {
@@ -25,6 +28,7 @@ export function useOutstationForm(): OutstationForm {
         OUTSTATION_CLASSES.find(known => known === preferred) ?? 'mini',
     },
     choiceOf: ({vehicleClass}) => vehicleClass,
+    toPrice: withSomeDates,
     labels: {pickup: 'Origin', dropoff: 'Destination'},
   });
   const from = form.values.scheduledAt ?? form.now;
@@ -53,6 +57,7 @@ export function useOutstationForm(): OutstationForm {
   return {
     ...form,
     step: nextStep(),
+    nightsExtra: form.values.roundTrip && isUndated(form.values),
     start: {...startField(form), ref: start},
     end: {
       ref: end,

@@ -6,9 +6,11 @@ import type {NextStep} from '@/entities/order/model/nextStep';
 import {Button} from '@/shared/ui/Button';
 import {Notice} from '@/shared/ui/Notice';
 import {Text} from '@/shared/ui/Text';
+import {totalWords} from '../model/prices';
 
 interface Props {
   price: Price | undefined;
+  mayRise?: boolean;
   /** What the price is for, in a few words. */
   summary: string | null;
   step: NextStep;
@@ -16,6 +18,7 @@ interface Props {
 
 export function ConfirmBar({
   price,
+  mayRise = false,
   summary,
   step: {notice, ...button},
 }: Props): ReactNode {
@@ -34,7 +37,7 @@ export function ConfirmBar({
             accessible
             role="group"
             aria-label={`Fare: ${formatRupees(price.total)}, ${summary}`}>
-            <Text variant="figure">{formatRupees(price.total)}</Text>
+            <Text variant="figure">{totalWords(price, mayRise)}</Text>
             <Text variant="small" tone="muted">
               {summary}
             </Text>

@@ -45,10 +45,12 @@ export function OutstationEstimate({trip, route, price}: Props): ReactNode {
             value={formatMinutes(route.minutes)}
             label={roundTrip ? 'each way' : 'of driving'}
           />
-          <Figure
-            value={counted(nights, 'night')}
-            label={nights === 0 ? 'no allowance' : 'away'}
-          />
+          {roundTrip && (
+            <Figure
+              value={counted(nights, 'night')}
+              label={nights === 0 ? 'no allowance' : 'away'}
+            />
+          )}
         </View>
         <FareBreakdown parts={price.parts} />
       </Card>

@@ -6,6 +6,7 @@ import {
   type OutstationClass,
 } from '@domain/providers/vehicle';
 import {RouteFields} from '@/entities/place/ui/RouteFields';
+import {useCramped} from '@/shared/theme/appearance';
 import {VehicleArt} from '@/shared/ui/art/VehicleArt';
 import {Card} from '@/shared/ui/Card';
 import {ChoiceCards} from '@/shared/ui/ChoiceCards';
@@ -29,17 +30,22 @@ const REMARKS: Record<OutstationClass, string> = {
   sedan: 'Large boot',
   suv: 'For groups',
 };
+const NIGHTS_HINT =
+  'Each night away adds an allowance for the driver. Choose your dates to see the full fare.';
 
 export function OutstationScreen(): ReactNode {
-  const {values, change, quoting, price, scrollRef, ...form} =
+  const {values, change, quoting, price, nightsExtra, scrollRef, ...form} =
     useOutstationForm();
+  const cramped = useCramped();
+  const summary = values.roundTrip ? 'There and back' : 'One-way fare';
   return (
     <Screen
       scrollRef={scrollRef}
       footer={
         <ConfirmBar
           price={price}
-          summary={values.roundTrip ? 'There and back' : 'One-way fare'}
+          mayRise={nightsExtra}
+          summary={nightsExtra ? 'Nights are extra' : summary}
           step={form.step}
         />
       }>
@@ -66,18 +72,19 @@ export function OutstationScreen(): ReactNode {
         <ChoiceCards
           hideLabel
           label="Vehicle"
+          hint={price && nightsExtra ? NIGHTS_HINT : undefined}
           options={OUTSTATION_CLASSES.map(kind => ({
             value: kind,
             title: CLASS_NAMES[kind],
             subtitle: `${CLASS_SEATS[kind]} seats · ${REMARKS[kind]}`,
-            picture: <VehicleArt kind={kind} />,
-            figure: figureOf(quoting, kind),
+            picture: !cramped && <VehicleArt kind={kind} />,
+            figure: figureOf(quoting, kind, nightsExtra),
           }))}
           value={values.vehicleClass}
           onChange={vehicleClass => change({vehicleClass})}
         />
       </Section>
-      {quoting.quote && price && (
+      {quoting.quote && price && !nightsExtra && (
         <OutstationEstimate trip={values} route={quoting.quote} price={price} />
       )}
       <Section title="For the driver">
