@@ -1,6 +1,7 @@
-import {useState, type ReactNode} from 'react';
+import {useImperativeHandle, useState, type ReactNode, type Ref} from 'react';
 import {Pressable} from 'react-native';
 import type {RentalCar} from '@domain/rentals/car';
+import type {Openable} from '@/shared/ui/DateTimeField';
 import {Field, fieldBox} from '@/shared/ui/Field';
 import {Sheet} from '@/shared/ui/Sheet';
 import type {WantedPeriod} from '../model/wantedPeriod';
@@ -13,6 +14,7 @@ interface Props extends WantedPeriod {
   /** Its taken dates can't be chosen. */
   car?: RentalCar;
   hint?: string;
+  ref?: Ref<Openable>;
 }
 
 export function PeriodField({
@@ -21,8 +23,10 @@ export function PeriodField({
   change,
   car,
   hint,
+  ref,
 }: Props): ReactNode {
   const [open, setOpen] = useState(false);
+  useImperativeHandle(ref, () => ({open: () => setOpen(true)}), []);
   return (
     <>
       <Field label={LABEL} hideLabel hint={hint} error={problem}>

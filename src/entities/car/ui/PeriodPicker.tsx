@@ -11,6 +11,8 @@ import {counted} from '@domain/words';
 import {useCramped} from '@/shared/theme/appearance';
 import {Button} from '@/shared/ui/Button';
 import {Calendar} from '@/shared/ui/Calendar';
+import {Field} from '@/shared/ui/Field';
+import {Icon} from '@/shared/ui/Icon';
 import {Notice} from '@/shared/ui/Notice';
 import {TimeField} from '@/shared/ui/TimeField';
 import {usePeriodPicker} from '../model/usePeriodPicker';
@@ -27,37 +29,50 @@ export function PeriodPicker({from, car, onPick}: Props): ReactNode {
     car,
   );
   const {start, end} = calendar.range;
-  // On a small phone, the dates under the times would push the button out of sight.
-  const [startHint, endHint] = useCramped()
+  // On a small phone, words around the times would push the button out of sight.
+  const cramped = useCramped();
+  const [startHint, endHint] = cramped
     ? []
     : [formatDay(start), end ? formatDay(end) : 'No date yet'];
   return (
     <>
-      <Calendar {...calendar} unavailable={car && takenDates(car)} />
-      <View className="flex-row gap-3">
-        <TimeField
-          {...startTime}
-          label="Pick-up time"
-          hint={startHint}
-          className="flex-1"
-        />
-        <TimeField
-          {...endTime}
-          label="Return time"
-          hint={endHint}
-          className="flex-1"
-        />
+      <View className={cramped ? '-mb-2 -mt-4' : ''}>
+        <Calendar {...calendar} unavailable={car && takenDates(car)} />
       </View>
-      {!!problem && <Notice tone="danger" message={problem} />}
-      <Button
-        label={
-          period
-            ? `Use these dates · ${counted(daysCharged(period), 'day')}`
-            : 'Now tap the return date'
-        }
-        disabled={!period || !!problem}
-        onPress={() => period && onPick(period)}
-      />
+      <Field label="Times" hideLabel error={cramped ? problem : null}>
+        <View
+          className={`flex-row ${cramped ? 'items-center gap-1' : 'gap-3'}`}>
+          <TimeField
+            {...startTime}
+            label="Pick-up time"
+            hideLabel={cramped}
+            hint={startHint}
+            className="flex-1"
+          />
+          {cramped && <Icon name="arrow-right" size={20} />}
+          <TimeField
+            {...endTime}
+            label="Return time"
+            hideLabel={cramped}
+            hint={endHint}
+            className="flex-1"
+          />
+        </View>
+      </Field>
+      {/* In the button's place, it barely moves the calendar between two taps. */}
+      {problem ? (
+        !cramped && <Notice tone="danger" message={problem} />
+      ) : (
+        <Button
+          label={
+            period
+              ? `Use these dates · ${counted(daysCharged(period), 'day')}`
+              : 'Now tap the return date'
+          }
+          disabled={!period}
+          onPress={() => period && onPick(period)}
+        />
+      )}
     </>
   );
 }

@@ -1,4 +1,4 @@
-import type {ReactNode} from 'react';
+import {useRef, type ReactNode} from 'react';
 import {View} from 'react-native';
 import {carName, type RentalCar} from '@domain/rentals/car';
 import {useWantedPeriod} from '@/entities/car/model/wantedPeriod';
@@ -6,6 +6,7 @@ import {DailyRate} from '@/entities/car/ui/DailyRate';
 import {PeriodField} from '@/entities/car/ui/PeriodField';
 import {Avatar} from '@/shared/ui/Avatar';
 import {Card} from '@/shared/ui/Card';
+import type {Openable} from '@/shared/ui/DateTimeField';
 import {Score} from '@/shared/ui/Score';
 import {Screen} from '@/shared/ui/Screen';
 import {Section} from '@/shared/ui/Section';
@@ -18,8 +19,16 @@ import {Terms} from './Terms';
 
 export function Listing({car}: {car: RentalCar}): ReactNode {
   const wanted = useWantedPeriod(car);
+  const dates = useRef<Openable>(null);
   return (
-    <Screen footer={<RequestBar car={car} {...wanted} />}>
+    <Screen
+      footer={
+        <RequestBar
+          car={car}
+          {...wanted}
+          onChangeDates={() => dates.current?.open()}
+        />
+      }>
       <Gallery photoKeys={car.photoKeys} />
       <View className="gap-1">
         <Text role="heading" variant="figure">
@@ -36,6 +45,7 @@ export function Listing({car}: {car: RentalCar}): ReactNode {
       <Section title="Your dates">
         <PeriodField
           {...wanted}
+          ref={dates}
           car={car}
           hint="Tap to change. Part of a day counts in full."
         />

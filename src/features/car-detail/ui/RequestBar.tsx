@@ -11,36 +11,47 @@ import {Notice} from '@/shared/ui/Notice';
 import {Text} from '@/shared/ui/Text';
 import {useRequest} from '../model/useRequest';
 
+interface Props extends WantedPeriod {
+  car: RentalCar;
+  onChangeDates: () => void;
+}
+
 export function RequestBar({
   car,
   period,
   problem,
-}: WantedPeriod & {car: RentalCar}): ReactNode {
+  onChangeDates,
+}: Props): ReactNode {
   const online = useOnline();
   const request = useRequest(car, period);
+  if (problem) {
+    return (
+      <View className="flex-row flex-wrap items-center gap-x-5 gap-y-2">
+        <View>
+          <Text variant="strong" tone="danger">
+            Not available
+          </Text>
+          <Text variant="small" tone="muted">
+            for your dates
+          </Text>
+        </View>
+        <Button label="Change dates" onPress={onChangeDates} className="grow" />
+      </View>
+    );
+  }
   return (
     <>
       {!!request.error && <Notice tone="danger" message={request.error} />}
       <View className="flex-row items-center gap-5">
         <View className="shrink">
-          {problem ? (
-            <Text variant="strong" tone="danger">
-              Choose other dates
-            </Text>
-          ) : (
-            <>
-              <Text variant="figure">
-                {formatRupees(rentalTotal(car, period))}
-              </Text>
-              <Text variant="small" tone="muted">
-                for {counted(daysCharged(period), 'day')}
-              </Text>
-            </>
-          )}
+          <Text variant="figure">{formatRupees(rentalTotal(car, period))}</Text>
+          <Text variant="small" tone="muted">
+            for {counted(daysCharged(period), 'day')}
+          </Text>
         </View>
         <Button
           label="Request"
-          disabled={!online || !!problem}
+          disabled={!online}
           onPress={request.run}
           className="grow"
         />
