@@ -8,18 +8,21 @@ import {
 } from '@domain/ledger/earnings';
 import {statementCsv} from '@domain/ledger/statement';
 import {dayOf, formatDay, MINUTE, type Day} from '@domain/time';
-import {currentUid} from '@/entities/account/model/account';
+import {currentUid, useUser} from '@/entities/account/model/account';
 import {payoutsIn} from '@/entities/provider/api/queries';
 import {useEarnings} from '@/entities/provider/model/useEarnings';
 import {useNow} from '@/shared/clock/useNow';
 import {readAll} from '@/shared/firebase/read';
 import type {LoadStatus} from '@/shared/firebase/useLive';
 import {ports} from '@/shared/ports/ports';
+import {workNoun} from './workNoun';
 
 export interface EarningsChart {
   grain: Grain;
   setGrain: (grain: Grain) => void;
   title: string;
+  /** Such as "job" or "rental". */
+  noun: string;
   today: Day;
   status: LoadStatus;
   retry: () => void;
@@ -48,6 +51,7 @@ export function useEarningsChart(): EarningsChart {
     today,
     status,
     retry,
+    noun: workNoun(useUser()?.roles ?? []),
     title:
       back === 0
         ? LATEST_TITLES[grain]

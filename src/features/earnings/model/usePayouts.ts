@@ -16,7 +16,22 @@ interface Payouts {
 export function usePayouts(): Payouts {
   const uid = useUid();
   const [filter, setFilter] = useState<PayoutStatus | null>(null);
-  const {data: balance} = useLiveDoc('balances', uid);
+  const balance = useLiveDoc('balances', uid);
   const pages = usePages(uid ? latestPayouts(uid, filter) : null);
-  return {balance: balance === null ? {} : balance, pages, filter, setFilter};
+
+  function retry(): void {
+    balance.retry();
+    pages.retry();
+  }
+
+  return {
+    balance: balance.data === null ? {} : balance.data,
+    pages: {
+      ...pages,
+      retry,
+      status: balance.status === 'failed' ? 'failed' : pages.status,
+    },
+    filter,
+    setFilter,
+  };
 }

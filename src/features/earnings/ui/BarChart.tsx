@@ -1,11 +1,13 @@
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
 import {formatDay} from '@domain/time';
+import {useCramped} from '@/shared/theme/appearance';
 import {Text} from '@/shared/ui/Text';
 import type {EarningsChart} from '../model/useEarningsChart';
 
 /** Hidden from screen readers, as the rows under it give the same figures. */
 export function BarChart({bars, grain, today}: EarningsChart): ReactNode {
+  const weekday = useCramped() ? 'dd' : 'ddd';
   const highest = Math.max(1, ...bars.map(bar => bar.amount));
   return (
     <View aria-hidden className="flex-row">
@@ -24,7 +26,7 @@ export function BarChart({bars, grain, today}: EarningsChart): ReactNode {
               variant="small"
               tone={current ? 'brand' : 'muted'}
               className="text-center">
-              {formatDay(first, grain === 'day' ? 'ddd' : 'D MMM')}
+              {formatDay(first, grain === 'day' ? weekday : 'D MMM')}
             </Text>
           </View>
         );

@@ -23,11 +23,13 @@ const WAITS = {
 const nameOf = ({first, last}: Earned): string =>
   first === last ? formatDay(first) : `Week of ${formatDay(first, 'D MMM')}`;
 
-const jobsBehind = (jobs: number): string =>
-  jobs > 0 ? `${counted(jobs, 'job')}, after Chowk’s 20%` : 'Nothing earned';
+const unbroken = (words: string): string => words.replace(' ', '\u00A0');
+
+const workBehind = ({jobs}: Earned, noun: string): string =>
+  jobs > 0 ? `${counted(jobs, noun)}, after Chowk’s 20%` : 'Nothing earned';
 
 export function ChartCard({chart}: {chart: EarningsChart}): ReactNode {
-  const {title, status, total, bars, isLatest, goBack} = chart;
+  const {title, noun, status, total, bars, isLatest, goBack} = chart;
   const online = useOnline();
   const ready = status === 'ready';
   return (
@@ -53,7 +55,7 @@ export function ChartCard({chart}: {chart: EarningsChart}): ReactNode {
           {ready ? formatRupees(total.amount) : '₹ –'}
         </Text>
         <Text variant="caption" className="text-center">
-          {ready ? jobsBehind(total.jobs) : WAITS[status]}
+          {ready ? workBehind(total, noun) : WAITS[status]}
         </Text>
       </View>
       <BarChart {...chart} />
@@ -68,7 +70,7 @@ export function ChartCard({chart}: {chart: EarningsChart}): ReactNode {
             .map(bar => (
               <FactRow
                 key={bar.first}
-                label={`${nameOf(bar)} · ${counted(bar.jobs, 'job')}`}
+                label={`${nameOf(bar)} · ${unbroken(counted(bar.jobs, noun))}`}
                 value={formatRupees(bar.amount)}
               />
             ))}

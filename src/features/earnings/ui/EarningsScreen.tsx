@@ -62,7 +62,7 @@ export function EarningsScreen(): ReactNode {
           <EmptyState
             icon="wallet-outline"
             title={filter ? `No ${filter} payouts` : 'No payouts yet'}
-            message="Each order that you complete pays you 80% of its fare."
+            message={`Each completed ${chart.noun} pays you 80% of its price.`}
           />
         }
       />
