@@ -32,7 +32,7 @@ export function Conversation({order, name, closed}: Props): ReactNode {
       {status === 'loading' && <Loading />}
       {status === 'failed' && <ErrorState onRetry={retry} />}
       {status === 'offline' && (
-        <NoConnection message="Messages will come and go when the network is back." />
+        <NoConnection message="Messages will load and send when the network is back." />
       )}
       {status === 'ready' && lines.length === 0 && (
         <EmptyState

@@ -39,25 +39,23 @@ export function CustomerHomeScreen(): ReactNode {
           ))}
         </Section>
       )}
-      <Loaded live={recent}>
-        {orders =>
-          orders.length > 0 ? (
-            <Section
-              title="Recent orders"
-              action={{label: 'See all', onPress: seeAll}}>
-              <RecentOrders orders={orders} onBookAgain={bookAgain} />
-            </Section>
-          ) : (
-            !hasOpenOrders && (
-              <EmptyState
-                icon="map-marker-path"
-                title="No orders yet"
-                message="Choose a service above. You see the price before you book."
-              />
-            )
-          )
-        }
-      </Loaded>
+      {recent.data?.length === 0 ? (
+        !hasOpenOrders && (
+          <EmptyState
+            icon="map-marker-path"
+            title="No orders yet"
+            message="Choose a service above. You see the price before you book."
+          />
+        )
+      ) : (
+        <Section
+          title="Recent orders"
+          action={recent.data && {label: 'See all', onPress: seeAll}}>
+          <Loaded live={recent}>
+            {orders => <RecentOrders orders={orders} onBookAgain={bookAgain} />}
+          </Loaded>
+        </Section>
+      )}
     </Screen>
   );
 }

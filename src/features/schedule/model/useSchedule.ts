@@ -7,7 +7,7 @@ import {saveAvailability} from '@/entities/provider/api/availability';
 import {availabilityOf} from '@/entities/provider/api/queries';
 import {hoursOf, useProfiles} from '@/entities/provider/model/profiles';
 import {useOnline} from '@/shared/connectivity/connectivity';
-import {useLiveQuery} from '@/shared/firebase/useLive';
+import {useLiveQuery, type LoadStatus} from '@/shared/firebase/useLive';
 
 export type Times = Omit<Slot, 'weekday'>;
 
@@ -20,8 +20,9 @@ export interface Schedule {
   slotsOn: (weekday: number) => Slot[];
   weeklyMinutes: number;
   editable: boolean;
-  /** Set when the hours could not be read. */
-  retry: (() => void) | null;
+  /** Until it is `ready`, the hours are those that the phone last knew. */
+  status: LoadStatus;
+  retry: () => void;
   /** The latest edit. It stays once it is closed, for its sheet to slide away with. */
   edit: Edit;
   editing: boolean;
@@ -35,13 +36,11 @@ export interface Schedule {
 
 export function useSchedule(): Schedule {
   const uid = useUid();
-  const {
-    data: stored,
-    status,
-    retry,
-  } = useLiveQuery(uid ? availabilityOf(uid) : null);
+  const {data: stored, ...live} = useLiveQuery(
+    uid ? availabilityOf(uid) : null,
+  );
   const lastKnown = useProfiles(hoursOf);
-  const online = useOnline();
+  const status = useOnline() ? live.status : 'offline';
   const [edit, setEdit] = useState<Edit>({kind: 'add', weekdays: []});
   const [editing, setEditing] = useState(false);
 
@@ -61,8 +60,9 @@ export function useSchedule(): Schedule {
   return {
     slotsOn,
     weeklyMinutes: sumBy(slots, slotMinutes),
-    editable: online && status === 'ready',
-    retry: status === 'failed' ? retry : null,
+    editable: status === 'ready',
+    status,
+    retry: live.retry,
     edit,
     editing,
     begin(next) {

@@ -13,7 +13,7 @@ import {EditSheet} from './EditSheet';
 
 export function ScheduleScreen(): ReactNode {
   const schedule = useSchedule();
-  const {weeklyMinutes, editable, retry, begin} = schedule;
+  const {weeklyMinutes, editable, status, retry, begin} = schedule;
   const anyTime = weeklyMinutes === 0;
   return (
     <Screen
@@ -21,11 +21,15 @@ export function ScheduleScreen(): ReactNode {
         <Button
           icon="plus"
           label="Add hours"
+          busy={status === 'loading'}
           disabled={!editable}
           onPress={() => begin({kind: 'add', weekdays: []})}
         />
       }>
-      {retry && (
+      {status === 'offline' && (
+        <Notice message="You can change your hours when the network is back." />
+      )}
+      {status === 'failed' && (
         <Notice
           tone="danger"
           message="Your latest hours didn’t load."

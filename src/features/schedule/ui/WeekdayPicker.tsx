@@ -13,7 +13,7 @@ interface Props {
 
 export function WeekdayPicker({options, value, onChange}: Props): ReactNode {
   return (
-    <Field label="Days" hint="Choose one or more.">
+    <Field label="Choose one or more days">
       <View className="flex-row flex-wrap gap-2">
         {options.map(weekday => {
           const chosen = value.includes(weekday);
