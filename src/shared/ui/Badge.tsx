@@ -1,12 +1,13 @@
 import {tva} from '@gluestack-ui/utils/nativewind-utils';
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
+import {useCramped} from '../theme/appearance';
 import {pastels, type Tone} from '../theme/tones';
 import {Icon, type IconName} from './Icon';
 import {Text} from './Text';
 
 const badge = tva({
-  base: 'max-w-full flex-row items-center gap-1 self-start rounded-full px-2.5 py-1',
+  base: 'max-w-full flex-row items-center gap-1 self-start rounded-2xl px-2.5 py-1',
   variants: {tone: pastels},
 });
 
@@ -23,9 +24,10 @@ export function Badge({
   icon,
   className,
 }: Props): ReactNode {
+  const cramped = useCramped();
   return (
     <View className={badge({tone, class: className})}>
-      {icon && <Icon name={icon} size={14} tone={tone} />}
+      {icon && !cramped && <Icon name={icon} size={14} tone={tone} />}
       <Text variant="small" tone={tone} className="shrink font-bold">
         {label}
       </Text>

@@ -14,6 +14,14 @@ const card = tva({
   },
 });
 
+const words = tva({
+  base: '',
+  variants: {
+    across: {true: '-mx-1.5 grow self-stretch', false: 'flex-1'},
+    first: {true: 'pl-1.5'},
+  },
+});
+
 export interface Choice<Value> {
   value: Value;
   title: string;
@@ -40,7 +48,6 @@ export function ChoiceCards<const Value>({
   across = false,
   ...field
 }: Props<Value>): ReactNode {
-  const align = across ? 'text-center' : '';
   return (
     <Field {...field}>
       <View
@@ -66,15 +73,20 @@ export function ChoiceCards<const Value>({
                   picture
                 )}
                 <View
-                  className={across ? '-mx-1.5 grow self-stretch' : 'flex-1'}>
-                  <Text variant="strong" className={align}>
+                  className={words({
+                    across,
+                    first: !across && !icon && !picture,
+                  })}>
+                  <Text
+                    variant="strong"
+                    className={across ? 'text-center' : ''}>
                     {title}
                   </Text>
                   {!!subtitle && (
                     <Text
                       variant={across ? 'small' : 'caption'}
                       tone="muted"
-                      className={align}>
+                      className={across ? 'px-0.5 text-center' : ''}>
                       {subtitle}
                     </Text>
                   )}

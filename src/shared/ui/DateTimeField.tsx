@@ -7,6 +7,7 @@ import {
   type Instant,
 } from '@domain/time';
 import {serverNow} from '../clock/serverClock';
+import {useCramped} from '../theme/appearance';
 import {Button} from './Button';
 import {Calendar} from './Calendar';
 import type {FieldProps} from './Field';
@@ -24,10 +25,11 @@ interface Picking {
 
 function DayThenTime({value, onChange, min, max}: Picking): ReactNode {
   const [day, setDay] = useState<Day | null>(null);
+  const pattern = useCramped() ? undefined : 'dddd, D MMMM';
   return day ? (
     <>
       <Row
-        title={formatDay(day, 'dddd, D MMMM')}
+        title={formatDay(day, pattern)}
         trailing={
           <Button
             variant="link"

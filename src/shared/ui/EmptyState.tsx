@@ -1,5 +1,6 @@
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
+import {useCramped} from '../theme/appearance';
 import type {Tone} from '../theme/tones';
 import {Button, type Action} from './Button';
 import type {IconName} from './Icon';
@@ -24,9 +25,10 @@ export function EmptyState({
   message,
   action,
 }: Props): ReactNode {
+  const cramped = useCramped();
   return (
     <View className="grow items-center justify-center gap-4 px-6 py-8">
-      {icon ? <IconTile large icon={icon} tone={tone} /> : picture}
+      {icon ? <IconTile large={!cramped} icon={icon} tone={tone} /> : picture}
       <View className="w-full max-w-80 gap-1">
         <Text role="heading" variant="heading" className="text-center">
           {title}
