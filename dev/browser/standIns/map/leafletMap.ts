@@ -1,7 +1,9 @@
+import {clamp} from 'es-toolkit';
 import {control, latLngBounds, Map as LeafletMap} from 'leaflet';
 import type {MapProps} from '@/shared/ports/map';
 import type {Point} from '@domain/places/geo';
 import {drawLabels} from './labels';
+import {PIN_HEIGHT} from './markers';
 import type {MapPalette} from './palette';
 import {drawStreets} from './streets';
 
@@ -47,8 +49,9 @@ export function showFrame(
     return;
   }
   const margin = Math.min(MARGIN, clearHeight / 4);
+  const above = clamp(PIN_HEIGHT, margin, clearHeight / 2);
   map.fitBounds(latLngBounds(frame.map(({lat, lng}) => [lat, lng])), {
-    paddingTopLeft: [margin, margin],
+    paddingTopLeft: [margin, above],
     paddingBottomRight: [margin, margin + bottomInset],
     maxZoom: ZOOMS[frame.length === 1 ? zoom : 'street'],
     animate: false,

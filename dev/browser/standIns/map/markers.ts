@@ -3,6 +3,8 @@ import type {MapPin} from '@/shared/ports/map';
 import type {Point} from '@domain/places/geo';
 
 const SIZE = 44;
+/** How far the tallest drawing stands above its spot. */
+export const PIN_HEIGHT = 40;
 const GLIDE_MS = 1500;
 
 /** Each is drawn around 0,0, which is the spot that it marks. */
