@@ -1,10 +1,6 @@
 import {addDays, dayOf, instantOf} from '@domain/time';
-import {
-  farAway,
-  fillCourier,
-  fillRoundTrip,
-} from '../acceptance/support/booking';
-import {button} from '../acceptance/support/locators';
+import {farAway, fillCourier, pickMoment} from '../acceptance/support/booking';
+import {button, radio} from '../acceptance/support/locators';
 import {pickPlace} from '../acceptance/support/places';
 import {test} from '../acceptance/support/test';
 import {gateway} from '../acceptance/support/world';
@@ -73,7 +69,13 @@ test('booking an outstation trip', async ({area, people, openPhone}) => {
   const {page, tap, shoot, shootSheet} = albumOf(
     await openPhone(await people.customer()),
   );
-  await fillRoundTrip(page, area, morning(2), morning(4));
+  await tap('Outstation');
+  await pickPlace(page, 'Destination', farAway(area));
+  await shoot('outstation-one-way', 'Estimate');
+  await radio(page, 'Round trip').click();
+  await shoot('outstation-undated', 'Nights are extra');
+  await pickMoment(page, 'Start', morning(2));
+  await pickMoment(page, 'Return', morning(4));
   await shoot('outstation', 'Estimate');
   await tap(/^Start:/);
   await shoot('picker-date', page.getByRole('dialog'));

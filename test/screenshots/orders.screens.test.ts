@@ -12,13 +12,22 @@ test('a ride, from the kerb to its receipt', async ({
 }) => {
   const customer = await people.customer(LONG_CUSTOMER);
   const driver = await people.driver('suv', LONG_PROVIDER);
+  await customer.call('cancelOrder', {
+    orderId: await orders.taxi(customer),
+    fee: 0,
+  });
   const orderId = await orders.job(customer, driver, 'assigned', {
     ...longTrip(area),
     wantsPin: true,
   });
-  const {phone, page, tap, shoot, shootSheet} = albumOf(
-    await openPhone(customer),
+  const {phone, page, tap, shoot, shootSheet, shootWaits} = albumOf(
+    await openPhone(),
   );
+  await shootWaits('home-first', {
+    reads: ['orders'],
+    open: () => phone.signInAs(customer),
+    loaded: 'Book again',
+  });
   await shoot('home-active', 'on the way');
   await tap(/on the way/);
   await orders.ping(orderId, area.place('Market', -700, 500));
@@ -29,16 +38,22 @@ test('a ride, from the kerb to its receipt', async ({
   await shootSheet('order-cancel');
   await tap('Chat');
   await shoot('chat-empty', 'No messages');
+  await tap('Back');
   await driver.call('sendMessage', {
     orderId,
     messageId: randomUUID(),
     text: 'The main road is shut, so I am coming round by the market.',
   });
+  await shootWaits('chat', {
+    reads: ['messages'],
+    open: () => tap(/^Chat/),
+    loaded: page.getByRole('log').getByText('by the market'),
+  });
   await tap('I’m at the pick-up');
   await shoot('chat', 'by the market');
   await phone.setNetwork('off');
   await tap('Where are you?');
-  await shoot('chat-offline', 'Offline');
+  await shoot('chat-unsent', 'Offline');
   await tap('Back');
   await shoot('order-offline', 'Last updated');
   await phone.setNetwork('on');
@@ -60,11 +75,11 @@ test('past orders', async ({area, people, orders, openPhone}) => {
   await menu('Orders');
   await shoot('orders-empty', 'with its receipt');
   await menu('Profile');
-  await shootWaits(
-    'orders',
-    () => menu('Orders'),
-    () => menu('Profile'),
-  );
+  await shootWaits('orders', {
+    reads: ['orders'],
+    open: () => menu('Orders'),
+    loaded: 'with its receipt',
+  });
 
   await orders.job(
     customer,

@@ -56,7 +56,7 @@ test('the strip in the README', async ({area, people, openPhone}) => {
   await driver.phone.setNetwork('off');
 
   const rider = albumOf(await openPhone(customer, {at: pickup}));
-  const home = await picture(rider, 'Recent orders');
+  const home = await picture(rider, 'Book again');
 
   const carIds = [
     await people.car(owner, LISTINGS[0]),

@@ -1,5 +1,5 @@
-import {DAY, HOUR} from '@domain/time';
-import {radio} from '../acceptance/support/locators';
+import {addDays, DAY, dayOf, HOUR} from '@domain/time';
+import {button, radio} from '../acceptance/support/locators';
 import {threeCarPictures} from '../acceptance/support/pictures';
 import {pickCity} from '../acceptance/support/places';
 import {test} from '../acceptance/support/test';
@@ -28,11 +28,11 @@ test('renting a car', async ({area, people, openPhone}) => {
   await pickCity(page, 'Pick-up city', area.town);
   await shoot('cars-empty', 'No car is free');
   await tap('Back');
-  await shootWaits(
-    'cars',
-    () => tap('Car rental'),
-    () => tap('Back'),
-  );
+  await shootWaits('cars', {
+    reads: ['rentalCars'],
+    open: () => tap('Car rental'),
+    loaded: 'No car is free',
+  });
 
   const carId = await people.car(owner);
   await people.car(owner, LONG_CAR);
@@ -42,9 +42,20 @@ test('renting a car', async ({area, people, openPhone}) => {
   await tap(/^Dates and times:/);
   await shootSheet('picker-period');
   await tap(/Maruti Suzuki Swift/);
+  await operator.db
+    .doc(`rentalCars/${carId}`)
+    .update({blockedDates: [addDays(dayOf(Date.now()), 2)]});
+  await shoot('car-taken', 'Change dates');
+  await tap('Change dates');
+  await shootSheet('picker-period-taken');
   await owner.call('setCarActive', {carId, active: false});
   await shoot('car-gone', 'no longer listed');
-  await tap('See other cars', new RegExp(LONG_CAR.model));
+  await tap('See other cars');
+  await shootWaits('car', {
+    reads: ['rentalCars'],
+    open: () => tap(new RegExp(LONG_CAR.model)),
+    loaded: 'Good to know',
+  });
   await shoot('car', 'Good to know');
   await tap('Request', /^Pay ₹/);
   await shoot('rental-requested', 'Waiting for the owner');
@@ -64,21 +75,30 @@ test('listing a car', async ({people, openPhone}) => {
   );
   await shoot('owner-home-empty', 'Let an idle car earn');
   await tap('Add a car', 'Save');
-  await shoot('car-editor-error', 'Add at least one photo.');
+  await shoot('car-editor-refused', 'Add at least one photo.');
   await tap('Back');
   await menu('Requests');
   await shoot('requests-empty', 'No request is waiting');
   await phone.setNetwork('off');
   await shoot('requests-offline', 'No connection');
   await phone.setNetwork('on');
-  await shootWaits(
-    'vehicles',
-    () => menu('Vehicles'),
-    () => menu('Requests'),
-  );
+  await shootWaits('vehicles', {
+    reads: ['rentalCars'],
+    open: () => menu('Vehicles'),
+    loaded: 'Add a car',
+  });
   await people.car(owner, LONG_CAR);
   await shoot('vehicles', 'Take requests');
-  await tap(/^Edit/);
+  await shootWaits('car-editor', {
+    reads: ['carDetails'],
+    // A vehicle's card reads the same document, so its listener must fail too.
+    async open() {
+      await menu('Requests');
+      await menu('Vehicles');
+      await tap(/^Edit/);
+    },
+    loaded: 'Blocked dates',
+  });
   await shoot(
     'car-editor',
     page.getByRole('button', {name: 'Photo 3', exact: true}),
@@ -121,4 +141,14 @@ test('letting a car', async ({people, orders, openPhone}) => {
   await shoot('owner-home-booked', 'Coming up');
   await tap(new RegExp(LONG_CAR.model), 'Take the car back', 'Confirm return');
   await shoot('inspection-error', 'Choose what the gauge shows.');
+  await page.getByLabel('Odometer').fill('18610');
+  await radio(page, '¾').click();
+  phone.willPick(...(await threeCarPictures()));
+  await tap('Gallery');
+  await button(page, 'Photo 3').waitFor();
+  await tap('Confirm return');
+  await shoot('rental-returned', 'Returned');
+  await tap('Back');
+  await menu('Earnings');
+  await shoot('earnings-owner', '1 rental, after');
 });

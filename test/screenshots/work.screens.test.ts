@@ -80,8 +80,6 @@ test('a round trip for cash', async ({area, people, orders, openPhone}) => {
   await phone.setNetwork('off');
   await menu('Home');
   await shoot('provider-home-offline', 'Offers are paused');
-  await menu('Schedule');
-  await shoot('schedule-offline', 'No hours set');
 });
 
 test('earnings and hours', async ({area, people, orders, openPhone}) => {
@@ -94,12 +92,6 @@ test('earnings and hours', async ({area, people, orders, openPhone}) => {
   );
   await menu('Earnings');
   await shoot('earnings-empty', 'No payouts yet');
-  await menu('Profile');
-  await shootWaits(
-    'earnings',
-    () => menu('Earnings'),
-    () => menu('Profile'),
-  );
 
   // With a network, the phone would open each of these jobs.
   await phone.setNetwork('off');
@@ -116,6 +108,12 @@ test('earnings and hours', async ({area, people, orders, openPhone}) => {
   }
   await phone.setNetwork('on');
   await shoot('earnings', 'Cash you owe');
+  await menu('Profile');
+  await shootWaits('earnings', {
+    reads: ['earnings', 'balances', 'payouts'],
+    open: () => menu('Earnings'),
+    loaded: 'Cash you owe',
+  });
   await tap(/Paid in cash/);
   await shoot('receipt-provider', 'Your payout');
   await tap('Back');
@@ -131,4 +129,14 @@ test('earnings and hours', async ({area, people, orders, openPhone}) => {
   await shoot('schedule-hours', 'Save hours');
   await tap('Save hours');
   await shoot('schedule', '27 h a week');
+  await menu('Profile');
+  await shootWaits('schedule', {
+    reads: ['availability'],
+    open: () => menu('Schedule'),
+    loaded: page.getByRole('button', {
+      name: 'Add hours',
+      exact: true,
+      disabled: false,
+    }),
+  });
 });

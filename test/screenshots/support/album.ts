@@ -1,12 +1,17 @@
 import path from 'node:path';
 import type {Locator} from '@playwright/test';
+import type {CollectionName} from '@domain/records/collections';
 import {button, shown} from '../../acceptance/support/locators';
 import type {Phone} from '../../acceptance/support/phone';
 import {expect, test} from '../../acceptance/support/test';
+import {failReads} from './failReads';
 import {findFlaws} from './flaws';
 
 const SMALL = {width: 320, height: 568, textSize: 'largest'} as const;
 const USUAL = {width: 412, height: 860, textSize: 'standard'} as const;
+const WAITING = ':is([role=progressbar], [aria-busy=true]):visible';
+
+type Sign = string | RegExp | Locator;
 
 export const pictureFile = (name: string) =>
   path.join(test.info().project.outputDir, `${name}.png`);
@@ -14,6 +19,11 @@ export const pictureFile = (name: string) =>
 /** Walks a phone from state to state, and takes the pictures of each. */
 export function albumOf(phone: Phone) {
   const {page} = phone;
+
+  const find = (sign: Sign) =>
+    typeof sign === 'string' || sign instanceof RegExp
+      ? shown(page, sign)
+      : sign;
 
   const dress = (look: object) =>
     page.evaluate(given => window.remote.appearance.setState(given), look);
@@ -66,12 +76,8 @@ export function albumOf(phone: Phone) {
    * Four pictures, once the screen shows `sign`: 320 wide with the largest text
    * and 412 wide, each light as a phone shows it and dark at its full length.
    */
-  async function shoot(name: string, sign: string | RegExp | Locator) {
-    await expect(
-      typeof sign === 'string' || sign instanceof RegExp
-        ? shown(page, sign)
-        : sign,
-    ).toBeVisible();
+  async function shoot(name: string, sign: Sign) {
+    await expect(find(sign)).toBeVisible();
     for (const {width, height, textSize} of [SMALL, USUAL]) {
       await dress({textSize});
       // A sheet that is still sliding doesn't follow the window's new size.
@@ -105,32 +111,33 @@ export function albumOf(phone: Phone) {
     await expect(page.getByRole('dialog')).toBeHidden();
   }
 
-  /** A screen that reads a list, as it fails, waits and has no network. */
+  /**
+   * A screen whose reading of some collections fails, is retried, waits, loses
+   * the network, and ends with `loaded` once that is back.
+   */
   async function shootWaits(
     name: string,
-    open: () => Promise<void>,
-    leave: () => Promise<void>,
+    {
+      reads,
+      open,
+      loaded,
+    }: {reads: CollectionName[]; open: () => Promise<void>; loaded: Sign},
   ) {
-    // The rules refuse a list this long, and the screen takes that as a failure.
-    await page.route(/\/Listen\/channel/, route =>
-      route.continue({
-        postData: route
-          .request()
-          .postData()
-          ?.replaceAll(/(?<=limit%22%3A)\d+/g, '999'),
-      }),
-    );
+    await failReads(page, reads);
     await open();
     await shoot(`${name}-error`, /didn’t load/);
     await page.unrouteAll();
-    await leave();
     await phone.setNetwork('silent');
-    await open();
-    await shoot(`${name}-loading`, page.getByRole('progressbar'));
+    await tap('Retry');
+    await shoot(`${name}-loading`, page.locator(WAITING).last());
     await phone.setNetwork('off');
     await shoot(`${name}-offline`, /when the network is back/);
     await phone.setNetwork('on');
-    await expect(shown(page, 'Waiting for a connection')).toBeHidden();
+    await expect(find(loaded)).toBeVisible();
+    await expect(
+      shown(page, /didn’t load|Waiting for a connection/),
+    ).toBeHidden();
+    await expect(page.locator(WAITING)).toHaveCount(0);
   }
 
   return {phone, page, tap, menu, dress, settle, shoot, shootSheet, shootWaits};
