@@ -148,7 +148,7 @@ service cloud.firestore {
     }
 
     match /providerVehicles/{id} {
-      allow get: if isMyId(id, 'driver|delivery');
+      allow get: if isMyId(id, 'driver|delivery|owner');
     }
 
     match /offers/{id} {

@@ -44,6 +44,12 @@ const TABLE = [
     {get: DRIVER},
   ],
   [
+    'providerVehicles',
+    'an owner’s first car',
+    s => `${s.people.lender.uid}_owner`,
+    {get: ['lender']},
+  ],
+  [
     'availability',
     'the driver’s',
     null,
