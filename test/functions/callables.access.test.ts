@@ -4,23 +4,13 @@ import {CALLABLES, PUBLIC_CALLABLES} from '@domain/contract/callables';
 import {Refusal} from '@domain/contract/refusal';
 import {asDataUrl} from '../../dev/steps/photos';
 import {courier, outstation, taxi, TAXI_FARE} from '../support/bookings';
-import {gatherCast} from '../support/cast';
+import {gatherCast, MEMBERS} from '../support/cast';
 import {CENTRE, picture} from '../support/people';
 import {createWorld} from '../support/world';
 
 const world = createWorld();
 let cast;
 let rows;
-
-const MEMBERS = [
-  'rider',
-  'driver',
-  'lender',
-  'stranger',
-  'offered',
-  'former',
-  'suspended',
-];
 
 /** A good request for each callable, and who it has any effect for. */
 function table(

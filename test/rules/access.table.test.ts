@@ -1,16 +1,8 @@
 import {readFileSync} from 'node:fs';
 import {pickBy, uniq} from 'es-toolkit';
+import {MEMBERS} from '../support/cast';
 import {isAllowed, openScene} from './scene';
 
-const MEMBERS = [
-  'rider',
-  'driver',
-  'lender',
-  'stranger',
-  'offered',
-  'former',
-  'suspended',
-];
 const RIDER = ['rider'];
 const DRIVER = ['driver'];
 const BOTH = ['rider', 'driver'];

@@ -3,6 +3,17 @@ import {book, finish, rental, taxi} from './bookings';
 import {CENTRE, customer, north, owner, worker} from './people';
 import type {World} from './world';
 
+/** Those of the cast who still have an account. */
+export const MEMBERS = [
+  'rider',
+  'driver',
+  'lender',
+  'stranger',
+  'offered',
+  'former',
+  'suspended',
+];
+
 /**
  * One of each kind of person around one taxi trip that is under way, and a
  * document in every collection, all made by the server itself.
