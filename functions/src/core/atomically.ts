@@ -1,6 +1,7 @@
 import {setTimeout as sleep} from 'node:timers/promises';
 import {GrpcStatus} from 'firebase-admin/firestore';
 import type {CallableName, Input, Reply} from '@domain/contract/callables';
+import {Refusal} from '@domain/contract/refusal';
 import type {Handler, Server} from './server';
 import {Work} from './work';
 
@@ -42,10 +43,22 @@ export async function atomically<Result>(
   }
 }
 
-/** A callable that is one atomic step. */
+/**
+ * A callable that is one atomic step. A step that throws writes nothing; one
+ * that must both write and refuse, as for a wrong guess, returns its Refusal.
+ */
 export const command =
   <Name extends CallableName>(
-    step: (work: Work, uid: string, input: Input<Name>) => Promise<Reply<Name>>,
+    step: (
+      work: Work,
+      uid: string,
+      input: Input<Name>,
+    ) => Promise<Reply<Name> | Refusal>,
   ): Handler<Name> =>
-  (server, {uid}, input) =>
-    atomically(server, work => step(work, uid, input));
+  async (server, {uid}, input) => {
+    const reply = await atomically(server, work => step(work, uid, input));
+    if (reply instanceof Refusal) {
+      throw reply;
+    }
+    return reply;
+  };

@@ -10,8 +10,7 @@ import {
   STEP_RESULTS,
 } from '@domain/orders/jobSteps';
 import type {Order} from '@domain/orders/order';
-import {atomically} from '../core/atomically';
-import type {Handler} from '../core/server';
+import {command} from '../core/atomically';
 import type {Work} from '../core/work';
 import {raiseTask} from '../operator/queue';
 import {move, outOfTurn} from './move';
@@ -59,12 +58,7 @@ function fieldsOf(
   }
 }
 
-/** Returns its refusal for a job that was lost, as the note to the operator must be committed. */
-async function takeStep(
-  work: Work,
-  uid: string,
-  input: Step,
-): Promise<Refusal | null> {
+export const advanceJob = command<'advanceJob'>(async (work, uid, input) => {
   const {orderId, step, at, photoKey} = input;
   const order = await work.read('orders', orderId);
   const takenAway = order?.formerProviderIds.includes(uid);
@@ -80,7 +74,7 @@ async function takeStep(
   const done =
     status === 'completed' ? order.status === 'completed' : !!order[time];
   if (done && !takenAway) {
-    return null;
+    return;
   }
   if (takenAway || !order.open) {
     if (step !== 'arrive' && step !== 'turn') {
@@ -94,6 +88,7 @@ async function takeStep(
         photoKey,
       );
     }
+    // Returned, so that the note to the operator is committed.
     return takenAway
       ? new Refusal('conflict', 'This job is no longer yours.')
       : outOfTurn(order, 'provider');
@@ -110,16 +105,4 @@ async function takeStep(
       ...when,
     });
   }
-  return null;
-}
-
-export const advanceJob: Handler<'advanceJob'> = async (
-  server,
-  {uid},
-  input,
-) => {
-  const refusal = await atomically(server, work => takeStep(work, uid, input));
-  if (refusal) {
-    throw refusal;
-  }
-};
+});

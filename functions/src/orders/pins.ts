@@ -3,9 +3,8 @@ import {LIMITS} from '@domain/limits';
 import {awaitsPin} from '@domain/orders/jobSteps';
 import type {Order} from '@domain/orders/order';
 import {counted} from '@domain/words';
-import {atomically, command} from '../core/atomically';
+import {command} from '../core/atomically';
 import {randomDigits} from '../core/randomDigits';
-import type {Handler} from '../core/server';
 import type {Work} from '../core/work';
 import {outOfTurn} from './move';
 import {orderOf} from './parties';
@@ -13,19 +12,14 @@ import {orderOf} from './parties';
 const LOCKED =
   'Too many wrong PINs. Ask the customer to waive the PIN in their app.';
 
-export const checkPin: Handler<'checkPin'> = async (
-  server,
-  {uid},
-  {orderId, pin},
-) => {
-  // The step returns its refusal, as a wrong guess must be committed.
-  const refusal = await atomically(server, async work => {
+export const checkPin = command<'checkPin'>(
+  async (work, uid, {orderId, pin}) => {
     const [order, secret] = await Promise.all([
       orderOf(work, 'provider', uid, orderId),
       work.read('orderPins', orderId),
     ]);
     if (!secret || !awaitsPin(order)) {
-      return null;
+      return;
     }
     if (!order.open) {
       return outOfTurn(order, 'provider');
@@ -37,7 +31,7 @@ export const checkPin: Handler<'checkPin'> = async (
     work.change('orderPins', secret, {guessesLeft});
     if (pin === secret.pin) {
       work.change('orders', order, {pin: 'verified'});
-      return null;
+      return;
     }
     if (guessesLeft > 0) {
       return new Refusal(
@@ -48,11 +42,8 @@ export const checkPin: Handler<'checkPin'> = async (
     }
     work.change('orders', order, {pin: 'locked'});
     return new Refusal('too_many', LOCKED, 'pin');
-  });
-  if (refusal) {
-    throw refusal;
-  }
-};
+  },
+);
 
 export const waivePin = command<'waivePin'>(async (work, uid, {orderId}) => {
   const order = await orderOf(work, 'customer', uid, orderId);
