@@ -14,3 +14,6 @@ export interface Photo {
   /** Set while an ID or car photo belongs to no profile or listing. */
   purgeAt: Instant | null;
 }
+
+/** What comes before a photo's bytes, in base 64, in its `dataUrl`. */
+export const JPEG_URL = 'data:image/jpeg;base64,';

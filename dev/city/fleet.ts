@@ -1,6 +1,7 @@
 import {LIMITS} from '@domain/limits';
 import type {Order} from '@domain/orders/order';
 import {metresBetween, type Point} from '@domain/places/geo';
+import {positionOf} from '@domain/providers/provider';
 import {fromStored} from '@domain/records/stored';
 import {askDesk} from '../desk/client';
 import type {Stop} from '../emulators/startEmulators';
@@ -29,8 +30,8 @@ async function gather(fleet: SimulatedProvider[], order: Order): Promise<void> {
   const behindPeople = online
     .filter(({userId}) => !fleet.some(({phone}) => phone.uid === userId))
     .map(
-      ({lastLat: lat, lastLng: lng}) =>
-        metresBetween({lat, lng}, order.pickup) + COURTESY_METRES,
+      profile =>
+        metresBetween(positionOf(profile), order.pickup) + COURTESY_METRES,
     )
     .filter(metres => metres < LIMITS.searchMetres);
   const metres = Math.max(WAITING_METRES, ...behindPeople);

@@ -1,9 +1,9 @@
 import {randomUUID} from 'node:crypto';
-import type {PhotoPurpose} from '@domain/photo';
+import {JPEG_URL, type PhotoPurpose} from '@domain/photo';
 import type {Call} from './call';
 
 export const asDataUrl = (jpeg: Buffer): string =>
-  `data:image/jpeg;base64,${jpeg.toString('base64')}`;
+  JPEG_URL + jpeg.toString('base64');
 
 /** Returns the photo's key. */
 export async function uploadJpeg(

@@ -1,4 +1,4 @@
-import {metresBetween, type Point} from './geo';
+import {bearingBetween, metresBetween, type Point} from './geo';
 import {nearestSettlement} from './nearestTown';
 import {townOf} from './towns';
 
@@ -15,9 +15,8 @@ const SIDES = [
   'north-west',
 ];
 
-function sideOf(centre: Point, {lat, lng}: Point): string {
-  const east = (lng - centre.lng) * Math.cos((lat * Math.PI) / 180);
-  const turns = Math.atan2(east, lat - centre.lat) / (2 * Math.PI);
+function sideOf(centre: Point, point: Point): string {
+  const turns = bearingBetween(centre, point) / 360;
   return SIDES.at(Math.round(turns * SIDES.length)) ?? '';
 }
 

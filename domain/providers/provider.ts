@@ -1,4 +1,5 @@
 import type {Rated} from '../accounts/rating';
+import type {Point} from '../places/geo';
 import type {Instant} from '../time';
 import type {Slot} from './hours';
 import {VEHICLE_CLASSES, type Vehicle, type VehicleClass} from './vehicle';
@@ -67,6 +68,11 @@ export interface ProviderProfile extends Approval, Rated {
 
 export const profileId = (userId: string, kind: ProviderKind): string =>
   `${userId}_${kind}`;
+
+export const positionOf = (profile: ProviderProfile): Point => ({
+  lat: profile.lastLat,
+  lng: profile.lastLng,
+});
 
 /**
  * Where the person and their vehicle stand together: the worse of the two. A

@@ -5,6 +5,7 @@ import {Platform} from 'react-native';
 import {launchCamera, launchImageLibrary} from 'react-native-image-picker';
 import {PERMISSIONS, request} from 'react-native-permissions';
 import {LIMITS, TEXT_LIMITS} from '@domain/limits';
+import {JPEG_URL} from '@domain/photo';
 import type {CameraPort, Picked} from '@/shared/ports/camera';
 
 /** Tried in turn until the photo is small enough to store. */
@@ -29,7 +30,7 @@ async function redraw(uri: string, quality: number): Promise<string> {
     {mode: 'contain', onlyScaleDown: true},
   );
   const base64 = await readFile(path, 'base64').finally(() => discard(path));
-  return `data:image/jpeg;base64,${base64}`;
+  return JPEG_URL + base64;
 }
 
 async function prepare(uri: string): Promise<Picked> {

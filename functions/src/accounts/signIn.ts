@@ -1,6 +1,5 @@
 import {createHmac, timingSafeEqual} from 'node:crypto';
 import type {UserRecord} from 'firebase-admin/auth';
-import {UNRATED} from '@domain/accounts/rating';
 import {Refusal} from '@domain/contract/refusal';
 import {CODE_DIGITS} from '@domain/input/code';
 import {LIMITS, TIMES} from '@domain/limits';
@@ -10,6 +9,7 @@ import {checkPace, keepPace, paceId} from '../core/pace';
 import {randomDigits} from '../core/randomDigits';
 import type {Handler, Server} from '../core/server';
 import type {Work} from '../core/work';
+import {newUser} from './newUser';
 
 const keyedHash = (server: Server, text: string): string =>
   createHmac('sha256', server.secret()).update(text).digest('hex');
@@ -125,20 +125,7 @@ export const verifyCode: Handler<'verifyCode'> = async (
       );
     }
     if (!user) {
-      work.put('users', {
-        id: uid,
-        phone,
-        name: '',
-        roles: ['customer'],
-        defaultVehicleClass: null,
-        deliveryPref: 'hand_over',
-        payMethod: 'online',
-        wantsPin: false,
-        ...UNRATED,
-        createdAt: work.now,
-        deletion: null,
-        dueAt: null,
-      });
+      work.put('users', newUser(uid, phone, work.now));
     }
   });
   return {token: await server.auth.createCustomToken(uid)};

@@ -2,10 +2,10 @@ import {Filter, type DocumentSnapshot} from 'firebase-admin/firestore';
 import {LIMITS} from '@domain/limits';
 import {findNearest} from '@domain/matching/findNearest';
 import type {Point} from '@domain/places/geo';
-import type {ProviderProfile} from '@domain/providers/provider';
+import {positionOf, type ProviderProfile} from '@domain/providers/provider';
 import {fromStored} from '@domain/records/stored';
 import type {Server} from '../core/server';
-import {canTakeOffer, positionOf} from '../providers/presence';
+import {canTakeOffer} from '../providers/presence';
 
 interface Candidate extends Point {
   cell: string;

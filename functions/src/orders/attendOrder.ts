@@ -4,7 +4,7 @@ import {DAY, formatMinutes, MINUTE} from '@domain/time';
 import type {Work} from '../core/work';
 import {dispatch} from '../matching/dispatch';
 import {clearTask, raiseTask} from '../operator/queue';
-import {latestPing} from './latestPing';
+import {lastPingAt} from './latestPing';
 import {move} from './move';
 
 export const WORRYING_SILENCE = 30 * MINUTE;
@@ -16,8 +16,8 @@ async function listenForSilence(work: Work, order: Order): Promise<void> {
     order.service === 'outstation' && order.status === 'in_progress'
       ? DAY
       : WORRYING_SILENCE;
-  const ping = await latestPing(work, order);
-  const worryAt = lastHeardAt(order, ping?.at ?? null) + allowed;
+  const pingedAt = await lastPingAt(work, order);
+  const worryAt = lastHeardAt(order, pingedAt) + allowed;
   const about = `orders/${order.id}`;
   if (work.now < worryAt) {
     clearTask(work, 'silent_trip', about);

@@ -7,7 +7,7 @@ import {formatTime} from '@domain/time';
 import {command} from '../core/atomically';
 import {startSearch} from '../matching/dispatch';
 import {chargeFee} from '../money/gateway';
-import {latestPing} from './latestPing';
+import {lastPingAt, latestPing} from './latestPing';
 import {move, outOfTurn} from './move';
 import {orderOf} from './parties';
 
@@ -17,8 +17,8 @@ export const cancelOrder = command<'cancelOrder'>(
     if (order.status === 'cancelled' || order.status === 'no_provider') {
       return;
     }
-    const ping = await latestPing(work, order);
-    const fee = cancellationFee(order, ping?.at ?? null, work.now);
+    const pingedAt = await lastPingAt(work, order);
+    const fee = cancellationFee(order, pingedAt, work.now);
     if (fee > shown) {
       throw new Refusal(
         'price_changed',
@@ -38,8 +38,8 @@ export const searchAgain = command<'searchAgain'>(
     if (order.status === 'searching') {
       return;
     }
-    const ping = await latestPing(work, order);
-    if (!isLetDown(order, ping?.at ?? null, work.now)) {
+    const pingedAt = await lastPingAt(work, order);
+    if (!isLetDown(order, pingedAt, work.now)) {
       throw new Refusal(
         'conflict',
         'You can search again after 10 minutes of silence before the pick-up.',

@@ -1,6 +1,7 @@
 import type {Order} from '@domain/orders/order';
 import type {LocationPing} from '@domain/orders/ping';
 import {fromStored} from '@domain/records/stored';
+import type {Instant} from '@domain/time';
 import type {Work} from '../core/work';
 
 export async function latestPing(
@@ -20,3 +21,8 @@ export async function latestPing(
     .get();
   return docs[0] ? (fromStored(docs[0]) as LocationPing) : null;
 }
+
+export const lastPingAt = async (
+  work: Work,
+  order: Order,
+): Promise<Instant | null> => (await latestPing(work, order))?.at ?? null;

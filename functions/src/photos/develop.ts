@@ -1,7 +1,7 @@
 import {Refusal} from '@domain/contract/refusal';
 import {LIMITS, TEXT_LIMITS} from '@domain/limits';
+import {JPEG_URL} from '@domain/photo';
 
-const JPEG_URL = 'data:image/jpeg;base64,';
 /** How every JPEG's bytes begin, in base 64. No other format reaches the decoder. */
 const JPEG_START = '/9j/';
 const THUMBNAIL_PIXELS = 400;

@@ -1,9 +1,9 @@
 import {TIMES} from '@domain/limits';
 import {cellOf} from '@domain/matching/cell';
-import type {Point} from '@domain/places/geo';
 import {isWithinHours, nextEdgeOfHours} from '@domain/providers/hours';
 import {
   isApproved,
+  positionOf,
   type ProviderKind,
   type ProviderProfile,
 } from '@domain/providers/provider';
@@ -16,11 +16,6 @@ export const poolOf = (
   kind: ProviderKind,
   vehicleClass?: VehicleClass | null,
 ): string => (kind === 'driver' && vehicleClass ? vehicleClass : kind);
-
-export const positionOf = (profile: ProviderProfile): Point => ({
-  lat: profile.lastLat,
-  lng: profile.lastLng,
-});
 
 const silentAt = (profile: ProviderProfile): Instant =>
   profile.lastSeen + TIMES.idleSilence;
