@@ -3,6 +3,9 @@ import {DAY, HOUR, MINUTE, SECOND} from './time';
 /** The most characters in each kind of text. */
 export const TEXT_LIMITS = {
   title: 40,
+  name: 60,
+  /** Leaves room in a label for the longest town's name. */
+  area: 70,
   label: 120,
   address: 200,
   notes: 300,

@@ -3,9 +3,6 @@ import {tidyFigures, tidyText} from '../input/text';
 import {TEXT_LIMITS} from '../limits';
 import type {Whereabouts} from './describePoint';
 
-/** Leaves room in a label for the longest town's name. */
-const LONGEST = 70;
-
 const DOOR_OR_PERSON = [
   /(?:#|\b(?:flat|apt|apartment|house|door|plot|room|villa|[hd]\.? ?no))[ .:-]*(?:no[ .:-]*)?[a-z]?-?\d/i,
   /^(?:no\.? ?)?[a-z]?[\d/-]+[a-z]?(?:,| (?!f(?:ee|oo)?t\b)|$)/i,
@@ -16,8 +13,8 @@ const DOOR_OR_PERSON = [
 /** A street or area, which anyone who is offered the job will read. It may be empty. */
 export function parseArea(text: string): Parsed<string> {
   const area = tidyText(text);
-  if (area.length > LONGEST)
-    return refused(`Keep this to ${LONGEST} characters.`);
+  if (area.length > TEXT_LIMITS.area)
+    return refused(`Keep this to ${TEXT_LIMITS.area} characters.`);
   return DOOR_OR_PERSON.some(pattern => pattern.test(tidyFigures(area)))
     ? refused(
         'Put door numbers, names and phone numbers in the next field, which stays private.',
