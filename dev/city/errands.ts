@@ -5,7 +5,7 @@ import {needsPhoto, needsPin, type JobStep} from '@domain/orders/jobSteps';
 import type {Order, PayMethod} from '@domain/orders/order';
 import {read} from '../functions/localServer';
 import type {Call} from '../steps/call';
-import {quoted} from '../steps/ordering';
+import {placed} from '../steps/ordering';
 import {upload, type Person} from './people';
 import {carPictures} from './pictures/car';
 import {parcel} from './pictures/things';
@@ -24,9 +24,7 @@ export async function book(
   form: Partial<Booking>,
   method: PayMethod | null = 'online',
 ): Promise<string> {
-  const request = await quoted(call, form as Booking);
-  const {orderId, total} = request;
-  await call('placeOrder', request);
+  const {orderId, total} = await placed(call, form as Booking);
   if (method) {
     await call('payOrder', {orderId, method, total});
   }

@@ -15,7 +15,7 @@ export interface HeadlessPhone {
   call: Call;
   /** Calls a function that need not be one of Chowk's own. */
   post(name: string, input?: object): Promise<{data: unknown}>;
-  write(path: string, fields: object): Promise<void>;
+  write<Stored extends {id: string}>(to: string, record: Stored): Promise<void>;
   switchOff(): Promise<void>;
 }
 
@@ -38,7 +38,7 @@ export async function headlessPhone(
     post,
     call: async (name, input) =>
       ((await post(name, input)).data as Envelope<typeof name>).reply,
-    write: (path, fields) => setDoc(doc(db, path), toStored(fields)),
+    write: (to, {id, ...fields}) => setDoc(doc(db, to, id), toStored(fields)),
     switchOff: () => deleteApp(app),
   };
 }

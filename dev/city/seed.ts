@@ -1,7 +1,8 @@
 import {range} from 'es-toolkit';
 import type {AddressedPlace} from '@domain/places/place';
-import {addDays, DAY, dayOf, HOUR, instantOf, type Instant} from '@domain/time';
+import {DAY, HOUR} from '@domain/time';
 import {localServer} from '../functions/localServer';
+import {tenInTheMorning} from '../steps/ordering';
 import {BENGALURU} from './bengaluru';
 import {LISTINGS} from './cars';
 import {EXTRAS, LOGINS, SIMULATED} from './cast';
@@ -14,9 +15,6 @@ const STOPS = Object.values(BENGALURU);
 
 const stop = (index: number): AddressedPlace =>
   STOPS[index % STOPS.length] as AddressedPlace;
-
-const tenInTheMorning = (daysAhead: number): Instant =>
-  instantOf(addDays(dayOf(Date.now()), daysAhead), '10:00');
 
 async function savePlaces({uid}: Person): Promise<void> {
   for (const [slot, name, area, address] of [

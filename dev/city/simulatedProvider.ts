@@ -110,8 +110,8 @@ export class SimulatedProvider {
   }
 
   private ping(order: Order): Promise<void> {
-    const {id, ...ping} = pingOf(order, this.position, Date.now());
-    return this.phone.write(`locationPings/${id}`, ping);
+    const ping = pingOf(order, this.position, Date.now());
+    return this.phone.write('locationPings', ping);
   }
 
   /** Being cancelled on is part of the work; anything else is worth a line. */

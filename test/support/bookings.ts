@@ -1,5 +1,5 @@
 import {instantOf} from '@domain/time';
-import {quoted} from '../../dev/steps/ordering';
+import {placed} from '../../dev/steps/ordering';
 import {CENTRE, customer, north, worker, type Person} from './people';
 import type {World} from './world';
 
@@ -49,9 +49,7 @@ export const rental = (carId, from, to) => ({
 
 /** Quotes and confirms a booking, which then awaits payment. */
 export async function place(person: Person, booking, id?: string) {
-  const request = await quoted(person.call, booking, id);
-  const {orderId, total} = request;
-  await person.call('placeOrder', request);
+  const {orderId, total} = await placed(person.call, booking, id);
   return {
     orderId,
     total,

@@ -1,10 +1,10 @@
 import {randomUUID} from 'node:crypto';
 import sharp from 'sharp';
 import {pingOf} from '@domain/orders/ping';
-import {toStored} from '@domain/records/stored';
 import {offset} from '../../dev/city/driving';
 import {applicationOf, approve, signUp} from '../../dev/steps/joining';
 import {uploadJpeg} from '../../dev/steps/photos';
+import {store} from '../../dev/steps/store';
 import {SAMPLE_CAR} from './sampleCar';
 import type {World} from './world';
 
@@ -103,8 +103,9 @@ export async function worker(
     async ping(orderId, point = CENTRE) {
       const order = await world.read(`orders/${orderId}`);
       const job = {...order, providerId: person.uid};
-      const {id, ...ping} = pingOf(job, point, world.now);
-      await world.db.doc(`locationPings/${id}`).set(toStored(ping));
+      await store(world.server, 'locationPings', [
+        pingOf(job, point, world.now),
+      ]);
     },
   };
 }

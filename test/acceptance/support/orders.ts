@@ -4,10 +4,10 @@ import type {PayMethod} from '@domain/orders/order';
 import {pingOf} from '@domain/orders/ping';
 import type {Point} from '@domain/places/geo';
 import type {WorkerKind} from '@domain/providers/provider';
-import {toStored} from '@domain/records/stored';
 import {book, orderOf, takeStep} from '../../../dev/city/errands';
 import type {Person} from '../../../dev/city/people';
 import {localServer} from '../../../dev/functions/localServer';
+import {store} from '../../../dev/steps/store';
 import type {Area} from './area';
 
 /** Fields of the booking form. A null `method` leaves the order unpaid. */
@@ -71,8 +71,8 @@ export function ordersOf({pickup, dropoff}: Area) {
   }
 
   async function ping(orderId: string, position: Point, at = Date.now()) {
-    const {id, ...fields} = pingOf(await orderOf(orderId), position, at);
-    await localServer.db.doc(`locationPings/${id}`).set(toStored(fields));
+    const job = await orderOf(orderId);
+    await store(localServer, 'locationPings', [pingOf(job, position, at)]);
   }
 
   return {book, taxi, courier, goOnline, job, advance, ping};
