@@ -139,7 +139,13 @@ test('a declined request is refunded, and cancelling an approved one shows its f
     openPhone(asha),
   ]);
 
-  await openMenuItem(owner.page, 'Requests');
+  await openMenuItem(owner.page, 'Customer');
+  await expect(button(owner.page, 'Taxi')).toBeVisible();
+  for (const name of ['Car owner', 'Requests']) {
+    await button(owner.page, 'Open menu').click();
+    await expect(button(owner.page, name)).toContainText('2 requests waiting');
+    await button(owner.page, name).click();
+  }
   const card = owner.page.getByRole('group', {name: 'Vikram Shah'});
   await expect(card).toContainText('Approving declines 1 other request');
   await button(card, 'Decline').click();

@@ -1,27 +1,23 @@
-import {tva} from '@gluestack-ui/utils/nativewind-utils';
 import {
   useDrawerStatus,
   type DrawerContentComponentProps,
 } from '@react-navigation/drawer';
 import {useDeferredValue, type ReactNode} from 'react';
-import {Pressable, ScrollView, View} from 'react-native';
+import {ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {ROLE_NAMES} from '@domain/accounts/user';
+import {ROLE_NAMES, type User} from '@domain/accounts/user';
 import {formatPhone} from '@domain/input/phone';
 import {useRole, useUser} from '@/entities/account/model/account';
+import {useWaitingRequests} from '@/features/profile/model/news';
 import {Mark} from '@/shared/ui/art/Mark';
 import {Avatar} from '@/shared/ui/Avatar';
 import {Badge} from '@/shared/ui/Badge';
 import {Card} from '@/shared/ui/Card';
 import {HomeBarSpace} from '@/shared/ui/HomeBarSpace';
-import {Icon} from '@/shared/ui/Icon';
 import {Text} from '@/shared/ui/Text';
 import {MENU_ICONS, MENUS} from './menu';
-
-const row = tva({
-  base: 'min-h-14 flex-row items-center gap-3 rounded-3xl border border-line bg-card px-4 active:opacity-70',
-  variants: {current: {true: 'border-info bg-info-soft'}},
-});
+import {MenuRow} from './MenuRow';
+import {OtherRoles} from './OtherRoles';
 
 function Brand(): ReactNode {
   const {top} = useSafeAreaInsets();
@@ -37,24 +33,21 @@ function Brand(): ReactNode {
   );
 }
 
-function Summary(): ReactNode {
-  const user = useUser();
+function Summary({user}: {user: User}): ReactNode {
   const role = useRole();
   return (
-    user && (
-      <Card variant="summary" className="mb-2 p-4">
-        <View className="flex-row justify-between gap-2">
-          <Avatar name={user.name} />
-          <Badge label={ROLE_NAMES[role]} className="shrink" />
-        </View>
-        <View>
-          <Text variant="heading" numberOfLines={2}>
-            {user.name}
-          </Text>
-          <Text variant="caption">{formatPhone(user.phone)}</Text>
-        </View>
-      </Card>
-    )
+    <Card variant="summary" className="mb-2 p-4">
+      <View className="flex-row justify-between gap-2">
+        <Avatar name={user.name} />
+        <Badge label={ROLE_NAMES[role]} className="shrink" />
+      </View>
+      <View>
+        <Text variant="heading" numberOfLines={2}>
+          {user.name}
+        </Text>
+        <Text variant="caption">{formatPhone(user.phone)}</Text>
+      </View>
+    </Card>
   );
 }
 
@@ -62,7 +55,9 @@ export function DrawerPanel({
   state,
   navigation,
 }: DrawerContentComponentProps): ReactNode {
+  const user = useUser();
   const role = useRole();
+  const waiting = useWaitingRequests();
   const closed = useDrawerStatus() === 'closed';
   // The app opens with the menu out of sight, so Home is drawn first.
   if (!useDeferredValue(true, false)) {
@@ -72,27 +67,23 @@ export function DrawerPanel({
     <View aria-hidden={closed} className="flex-1 bg-page">
       <Brand />
       <ScrollView role="navigation" contentContainerClassName="gap-2 p-4">
-        <Summary />
+        {user && <Summary user={user} />}
         {MENUS[role].map(name => {
           const current = name === state.routes[state.index]?.name;
           return (
-            <Pressable
+            <MenuRow
               key={name}
-              role="button"
-              aria-label={name}
-              accessibilityState={{selected: current}}
-              disabled={closed}
+              icon={MENU_ICONS[name]}
+              label={name}
+              news={name === 'Requests' ? waiting : undefined}
+              current={current}
               onPress={() =>
                 current ? navigation.closeDrawer() : navigation.navigate(name)
               }
-              className={row({current})}>
-              <Icon name={MENU_ICONS[name]} />
-              <Text className={current ? 'font-bold' : 'font-medium'}>
-                {name}
-              </Text>
-            </Pressable>
+            />
           );
         })}
+        {user && <OtherRoles user={user} onSwitch={navigation.closeDrawer} />}
         <HomeBarSpace />
       </ScrollView>
     </View>

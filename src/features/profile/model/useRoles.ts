@@ -6,12 +6,19 @@ import {
   type ProviderKind,
 } from '@domain/providers/provider';
 import {switchRole, useRole} from '@/entities/account/model/account';
-import {useProfiles} from '@/entities/provider/model/profiles';
+import {useOnlineKind, useProfiles} from '@/entities/provider/model/profiles';
 import {STANDING_NAMES} from '@/entities/provider/model/standingWords';
+import {ONLINE, useWaitingRequests, type News} from './news';
+
+interface HeldRole {
+  role: Role;
+  standing?: string;
+  news?: News;
+}
 
 interface Roles {
   current: Role;
-  held: {role: Role; standing: string | undefined}[];
+  held: HeldRole[];
   /** The roles that this person may still apply for. */
   open: ProviderKind[];
   switchTo: (role: Role) => void;
@@ -21,14 +28,20 @@ interface Roles {
 export function useRoles({roles}: User): Roles {
   const navigation = useNavigation();
   const profiles = useProfiles(state => state.profiles);
+  const onlineAs = useOnlineKind();
+  const waiting = useWaitingRequests();
 
   function standingIn(role: Role): string | undefined {
     if (role === 'customer' || !profiles) return undefined;
     const profile = profiles.find(({kind}) => kind === role);
-    if (!profile) return 'Details needed';
-    return profile.online
-      ? 'Online'
-      : STANDING_NAMES[standingOf(profile).status];
+    return profile
+      ? STANDING_NAMES[standingOf(profile).status]
+      : 'Details needed';
+  }
+
+  function newsIn(role: Role): News | undefined {
+    if (role === 'owner') return waiting;
+    return role === onlineAs ? ONLINE : undefined;
   }
 
   return {
@@ -36,6 +49,7 @@ export function useRoles({roles}: User): Roles {
     held: ROLES.filter(role => roles.includes(role)).map(role => ({
       role,
       standing: standingIn(role),
+      news: newsIn(role),
     })),
     open: PROVIDER_KINDS.filter(kind => !roles.includes(kind)),
     switchTo(role) {

@@ -21,10 +21,10 @@ export function RoleSwitcher({user}: {user: User}): ReactNode {
         label="Role"
         value={current}
         onChange={switchTo}
-        options={held.map(({role, standing}) => ({
+        options={held.map(({role, standing, news}) => ({
           value: role,
           title: ROLE_NAMES[role],
-          subtitle: standing ?? ROLE_LOOKS[role].pitch,
+          subtitle: news?.text ?? standing ?? ROLE_LOOKS[role].pitch,
           icon: ROLE_LOOKS[role].icon,
         }))}
       />
