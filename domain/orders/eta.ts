@@ -12,7 +12,14 @@ export const nextStop = ({status, pickup, dropoff, turnedAt}: Order): Place =>
 const mayBeStaying = (order: Order, now: Instant): boolean =>
   awaitsTurn(order) && now > (order.startedAt ?? now) + order.minutes * MINUTE;
 
-/** What is left of the way to the next stop, by the same sum that priced the order. */
+/** The way to one of an order's stops, by the same sum that priced the order. */
+export function wayTo(order: Order, from: Point, stop: Point): Route {
+  const highway =
+    order.status === 'in_progress' && order.service === 'outstation';
+  return routeBetween(order.rates, highway ? 'outstation' : 'town', from, stop);
+}
+
+/** What is left of the way to the next stop, while there is one to reach. */
 export function wayLeft(
   order: Order,
   from: Point & {at: Instant},
@@ -21,7 +28,5 @@ export function wayLeft(
   if (carrying ? mayBeStaying(order, from.at) : order.status !== 'assigned') {
     return null;
   }
-  const terrain =
-    carrying && order.service === 'outstation' ? 'outstation' : 'town';
-  return routeBetween(order.rates, terrain, from, nextStop(order));
+  return wayTo(order, from, nextStop(order));
 }

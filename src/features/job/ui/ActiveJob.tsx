@@ -43,7 +43,7 @@ export function ActiveJob({job}: {job: Order}): ReactNode {
           current={steps.indexOf(plan.step) - 1}
         />
         <LocationNotice />
-        <NextStop {...plan} />
+        <NextStop job={job} {...plan} />
         <UnsentNotice />
         <JobDetails
           job={job}

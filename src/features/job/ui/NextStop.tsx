@@ -1,7 +1,8 @@
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
-import {formatDistance} from '@domain/places/distance';
-import {metresBetween} from '@domain/places/geo';
+import {wayTo} from '@domain/orders/eta';
+import type {Order} from '@domain/orders/order';
+import {formatAway} from '@domain/places/distance';
 import {usePosition} from '@/entities/provider/model/position';
 import {ports} from '@/shared/ports/ports';
 import {useCramped} from '@/shared/theme/appearance';
@@ -9,10 +10,14 @@ import {Button} from '@/shared/ui/Button';
 import {Text} from '@/shared/ui/Text';
 import type {Plan} from '../model/jobPlan';
 
-export function NextStop({task, stop, timing}: Plan): ReactNode {
+interface Props extends Plan {
+  job: Order;
+}
+
+export function NextStop({job, task, stop, timing}: Props): ReactNode {
   const cramped = useCramped();
   const away = usePosition(
-    ({fix}) => fix && `${formatDistance(metresBetween(fix, stop))} away`,
+    ({fix}) => fix && formatAway(wayTo(job, fix, stop).km),
   );
   return (
     <View className="gap-0.5">

@@ -35,7 +35,10 @@ export function OfferSheet(): ReactNode {
         </View>
         <View accessible>
           <Text variant="section">To pick-up</Text>
-          <Text variant="figure">{formatDistance(offer.metresToPickup)}</Text>
+          <Text variant="figure">
+            {formatDistance(offer.metresToPickup)}
+            <Text variant="caption"> direct</Text>
+          </Text>
         </View>
       </View>
       <RouteSummary pickup={offer.pickup} dropoff={offer.dropoff} />

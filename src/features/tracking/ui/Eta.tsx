@@ -2,7 +2,7 @@ import type {ReactNode} from 'react';
 import {View} from 'react-native';
 import {wayLeft} from '@domain/orders/eta';
 import type {Order} from '@domain/orders/order';
-import {formatDistance} from '@domain/places/distance';
+import {formatAway} from '@domain/places/distance';
 import {formatMinutes, formatTime, MINUTE} from '@domain/time';
 import {useLatestPing} from '@/entities/order/model/latestPing';
 import {Text} from '@/shared/ui/Text';
@@ -17,7 +17,7 @@ export function Eta({order, stale}: {order: Order; stale: boolean}): ReactNode {
   const time = formatMinutes(way.minutes);
   const more =
     order.status === 'assigned'
-      ? `${formatDistance(way.km * 1000)} away`
+      ? formatAway(way.km)
       : `at ${formatTime(ping.at + way.minutes * MINUTE)}`;
 
   return (
