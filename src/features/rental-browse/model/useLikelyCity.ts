@@ -11,14 +11,14 @@ async function findHere(): Promise<Point | null> {
 }
 
 async function guessCity(): Promise<void> {
-  const point = useRecentPlaces.getState().places[0] ?? (await findHere());
+  const point = (await findHere()) ?? useRecentPlaces.getState().places[0];
   if (point) {
     const {label} = (await loadPlaceList()).nearestTown(point);
     useRentalSearch.setState(({city}) => ({city: city ?? label}));
   }
 }
 
-/** Until the customer has chosen a city, takes the one where they last booked, or else where they are. */
+/** Until the customer has chosen a city, takes the one where they are, or else where they last went. */
 export function useLikelyCity(): void {
   useEffect(() => {
     if (!useRentalSearch.getState().city) {
