@@ -39,6 +39,7 @@ test('check 3: a medium courier of 5 km, paid online, is searching at ₹60 + 5 
   await expect(radio(page, /^Large/)).toContainText('₹140');
   await button(page, 'Confirm').click();
   await expect(shown(page, '5.0 km × ₹10')).toBeVisible();
+  await expect(shown(page, /Shobha Rao\s\+91 97000 00001/)).toBeVisible();
   await phone.expectAccessible();
   await button(page, 'Pay ₹110').click();
 

@@ -1,6 +1,7 @@
 import {compact} from 'es-toolkit';
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
+import {formatPhone} from '@domain/input/phone';
 import {
   ITEM_NAMES,
   SERVICE_NAMES,
@@ -10,6 +11,7 @@ import {
 import {CLASS_NAMES} from '@domain/providers/vehicle';
 import {formatMoment, type Instant} from '@domain/time';
 import {counted} from '@domain/words';
+import {useContacts} from '@/entities/order/model/contacts';
 import {RouteSummary} from '@/entities/order/ui/RouteSummary';
 import {useCramped} from '@/shared/theme/appearance';
 import {ServiceArt} from '@/shared/ui/art/ServiceArt';
@@ -33,6 +35,7 @@ interface Props {
 
 export function BookingSummary({order, now}: Props): ReactNode {
   const cramped = useCramped();
+  const contacts = useContacts(order);
   return (
     <>
       <View className="flex-row items-center gap-3">
@@ -44,7 +47,19 @@ export function BookingSummary({order, now}: Props): ReactNode {
         </View>
         {!cramped && <ServiceArt service={order.service} width={80} />}
       </View>
-      <RouteSummary inFull pickup={order.pickup} dropoff={order.dropoff} />
+      <RouteSummary
+        inFull
+        pickup={order.pickup}
+        dropoff={order.dropoff}
+        pickupAddress={contacts?.pickupAddress}
+        dropoffAddress={contacts?.dropoffAddress}
+      />
+      {contacts?.recipient && (
+        <FactRow
+          label="Recipient"
+          value={`${contacts.recipient.name}\n${formatPhone(contacts.recipient.phone)}`}
+        />
+      )}
       {order.scheduledAt !== null && (
         <View className="gap-2">
           <FactRow label="Start" value={formatMoment(order.scheduledAt, now)} />

@@ -25,7 +25,7 @@ export function MethodChoice({
       icon: 'credit-card-outline',
       title: 'Online',
       subtitle: rental
-        ? 'Refunded unless the owner approves'
+        ? 'Refunded if the owner declines or doesn’t answer'
         : `Refunded if no ${noun} is found`,
     },
     {
