@@ -62,6 +62,9 @@ test('a new driver is rejected, resubmits, and sees each decision live', async (
   });
   await expect(page.getByRole('alert')).toContainText('does not match the ID');
   await expect(page.getByLabel('Number plate')).toHaveValue('KA 01 AB 1234');
+  await expect(page.getByLabel('Driving licence number')).toHaveValue(
+    'KA01 20200012345',
+  );
   await page.getByLabel('Driving licence number').fill('KA01 20200054321');
   await submit(page);
   await expectVerdict(page, 'Awaiting approval');

@@ -1,5 +1,6 @@
 import Papa from 'papaparse';
 import {formatRupees, providerShare} from '@domain/money';
+import {enrol} from '../../dev/city/people';
 import {button, tap} from './support/locators';
 import {expect, test} from './support/test';
 import {expectNotice, onlineSwitch, pickUpParcel} from './support/work';
@@ -74,6 +75,7 @@ test('a new delivery person goes from sign-up to a payout in Earnings', async ({
   });
   await phone.expectAccessible();
   await pickUpParcel(page);
+  await expect(page.getByText('5.0 km away')).toBeVisible();
   await tap(page, 'Completed', 'Finish job', 'Skip');
 
   await page.getByRole('button', {name: /Today’s earnings.*₹88/i}).click();
@@ -115,6 +117,17 @@ test('with location denied, off or mocked, a provider is told why and stays off 
   await onlineSwitch(page).click();
   await expect(page.getByText('You are online')).toBeVisible();
   await expect(page.getByText('Mock location is on')).toBeHidden();
+
+  await test.step('another role doesn’t say that the location is unused', async () => {
+    await enrol({name: ravi.name, phone: ravi.phone, role: 'delivery'});
+    await tap(page, 'Open menu', 'Delivery person');
+    await expect(page.getByText('Your location is in use')).toBeVisible();
+    await tap(page, 'Open menu');
+    await expect(button(page, 'Driver')).toContainText('Online');
+    await phone.expectAccessible();
+    await tap(page, 'Driver');
+    await expect(page.getByText('You are online', {exact: true})).toBeVisible();
+  });
 });
 
 test('a schedule merges overlaps, crosses midnight and copies to other days', async ({

@@ -1,4 +1,5 @@
 import {partition} from 'es-toolkit';
+import {formatLicence} from '@domain/input/licence';
 import {formatPlate} from '@domain/input/plate';
 import {
   classesFor,
@@ -36,7 +37,9 @@ function lastSent(kind: ProviderKind): Application {
     kind,
     mode: sent[0]?.mode ?? 'vehicle',
     idPhotoKey: sent[0]?.idPhotoKey ?? null,
-    licenceNo: sent.find(each => each.licenceNo)?.licenceNo ?? '',
+    licenceNo: formatLicence(
+      sent.find(each => each.licenceNo)?.licenceNo ?? '',
+    ),
     vehicle: {
       class: vehicle?.class ?? null,
       model: vehicle?.model ?? '',

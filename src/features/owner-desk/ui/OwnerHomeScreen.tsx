@@ -1,6 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import {FirstCar} from '@/entities/car/ui/FirstCar';
+import {useProfile} from '@/entities/provider/model/profiles';
+import {NotYetApplied} from '@/entities/provider/ui/NotYetApplied';
 import {StandingNotice} from '@/entities/provider/ui/StandingNotice';
 import {useOnline} from '@/shared/connectivity/connectivity';
 import {Card} from '@/shared/ui/Card';
@@ -26,6 +28,10 @@ export function OwnerHomeScreen(): ReactNode {
   const {navigate} = useNavigation();
   const home = useOwnerHome();
   const online = useOnline();
+  const profile = useProfile('owner');
+  if (profile === null) {
+    return <NotYetApplied kind="owner" />;
+  }
   return (
     <Screen>
       <StandingNotice kind="owner" />

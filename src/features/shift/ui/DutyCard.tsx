@@ -4,6 +4,7 @@ import {formatPlate} from '@domain/input/plate';
 import {LIMITS} from '@domain/limits';
 import type {ProviderProfile} from '@domain/providers/provider';
 import {usePosition} from '@/entities/provider/model/position';
+import {useOnlineKind} from '@/entities/provider/model/profiles';
 import {useOnline} from '@/shared/connectivity/connectivity';
 import {ports} from '@/shared/ports/ports';
 import {useCramped, useDark} from '@/shared/theme/appearance';
@@ -35,6 +36,11 @@ const DUTIES = {
     title: 'You are off duty',
     outlook: 'Your location isn’t used until you go online.',
   },
+  elsewhere: {
+    dot: 'bg-outline',
+    title: 'Online in your other role',
+    outlook: 'Your location is in use, and only that role’s jobs reach you.',
+  },
   looking: {
     dot: 'bg-go',
     title: 'You are online',
@@ -58,7 +64,8 @@ export function DutyCard({profile, outsideHours}: Props): ReactNode {
   const connected = useOnline();
   const lost = usePosition(({fault}) => fault !== null);
   const reachable = connected && !lost && !outsideHours;
-  const duty = online ? DUTIES[reachable ? 'looking' : 'paused'] : DUTIES.off;
+  const idle = useOnlineKind() ? DUTIES.elsewhere : DUTIES.off;
+  const duty = online ? DUTIES[reachable ? 'looking' : 'paused'] : idle;
 
   return (
     <Card

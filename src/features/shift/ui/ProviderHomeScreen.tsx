@@ -3,6 +3,7 @@ import type {ReactNode} from 'react';
 import {OrderCard} from '@/entities/order/ui/OrderCard';
 import {UnsentNotice} from '@/entities/order/ui/UnsentNotice';
 import {LocationNotice} from '@/entities/provider/ui/LocationNotice';
+import {NotYetApplied} from '@/entities/provider/ui/NotYetApplied';
 import {StandingNotice} from '@/entities/provider/ui/StandingNotice';
 import {Notice} from '@/shared/ui/Notice';
 import {Screen} from '@/shared/ui/Screen';
@@ -10,7 +11,6 @@ import {Section} from '@/shared/ui/Section';
 import {Toggle} from '@/shared/ui/Toggle';
 import {useShift} from '../model/useShift';
 import {DutyCard} from './DutyCard';
-import {NotYetApplied} from './NotYetApplied';
 import {TodayCard} from './TodayCard';
 
 export function ProviderHomeScreen(): ReactNode {
