@@ -63,7 +63,7 @@ test('check 3: a medium courier of 5 km, paid online, is searching at ₹60 + 5 
   });
 });
 
-test('a form filled offline outlasts a restart, and is sent once the network is back', async ({
+test('a form filled offline outlasts a restart, and is sent once the network is back @drops', async ({
   people,
   area,
   openPhone,
@@ -120,7 +120,7 @@ test('markup and a formula stay text, and 10,000 characters are refused with the
   await expect(shown(page, '<b>Shobha</b>')).toBeVisible();
 });
 
-test('a slot that lapses while the form is open says so, and offers the next', async ({
+test('a slot that lapses while the form is open says so, and offers the next @drops', async ({
   people,
   area,
   openPhone,

@@ -38,7 +38,7 @@ async function finish(page: Page) {
 const payoutsOf = ({uid}: Person) =>
   operator.find('payouts', {providerId: uid});
 
-test('a round trip runs from booking to payout, through a restart of both phones', async ({
+test('a round trip runs from booking to payout, through a restart of both phones @drops', async ({
   people,
   area,
   openPhone,

@@ -51,7 +51,7 @@ test('chat carries markup and a formula as text, refuses 10,000 characters, and 
   expect(await operator.find('messages', {orderId})).toHaveLength(3);
 });
 
-test('chat sends what was written offline, marks what came too late, and is read-only once the order ends', async ({
+test('chat sends what was written offline, marks what came too late, and is read-only once the order ends @drops', async ({
   people,
   orders,
   openPhone,

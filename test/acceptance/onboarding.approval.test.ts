@@ -84,7 +84,7 @@ test('a new driver is rejected, resubmits, and sees each decision live', async (
   await expect(page.getByRole('button', {name: 'Edit'})).toBeHidden();
 });
 
-test('a customer adds delivery by bicycle with no licence, over a restart, and then a car to let, typing nothing twice', async ({
+test('a customer adds delivery by bicycle with no licence, over a restart, and then a car to let, typing nothing twice @drops', async ({
   people,
   openPhone,
 }) => {

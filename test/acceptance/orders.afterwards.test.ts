@@ -4,7 +4,7 @@ import {expect, test} from './support/test';
 import {lastShared, openFromHistory} from './support/tracking';
 import {gateway, operator} from './support/world';
 
-test('check 11: four stars update the provider’s average, and the payout is 80% of the fare', async ({
+test('check 11: four stars update the provider’s average, and the payout is 80% of the fare @drops', async ({
   people,
   orders,
   openPhone,

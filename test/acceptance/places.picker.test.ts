@@ -62,7 +62,7 @@ test('with location denied, a town, the pin and a typed address make a place', a
   );
 });
 
-test('a saved place is added, found with no network, and removed', async ({
+test('a saved place is added, found with no network, and removed @drops', async ({
   area,
   people,
   openPhone,

@@ -19,10 +19,12 @@ export default defineConfig({
   reportSlowTests: null,
   timeout: 5 * MINUTE,
   expect: {timeout: MINUTE},
-  // Tests that wait out a real deadline start first, and the rest run meanwhile.
   projects: [
+    // Tests that wait out a real deadline start first, and the rest run meanwhile.
     {name: 'waits', grep: /@waits/},
-    {name: 'flows', grepInvert: /@waits/},
+    {name: 'flows', grepInvert: /@waits|@drops/},
+    // Each dropped connection slows the emulator for good, so those come last.
+    {name: 'drops', grep: /@drops/, grepInvert: /@waits/},
   ],
   use: {
     baseURL: urlOf('page'),

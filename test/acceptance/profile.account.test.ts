@@ -10,7 +10,7 @@ async function askToDelete(page: Page) {
   await button(page, 'Delete for good').click();
 }
 
-test('preferences fill the taxi, payment and courier forms', async ({
+test('preferences fill the taxi, payment and courier forms @drops', async ({
   area,
   people,
   openPhone,
@@ -101,7 +101,7 @@ test('a driver’s deletion is refused during a trip, then waits for the payout'
   await expect(page.getByText('Waiting to be deleted')).toBeHidden();
 });
 
-test('signing out warns of a job step that is not sent yet', async ({
+test('signing out warns of a job step that is not sent yet @drops', async ({
   people,
   orders,
   openPhone,

@@ -3,7 +3,7 @@ import {expect, test} from './support/test';
 import {expectNotice, onlineSwitch, pickUpParcel} from './support/work';
 import {operator} from './support/world';
 
-test('a courier job finished offline across a restart keeps its real times and is paid once', async ({
+test('a courier job finished offline across a restart keeps its real times and is paid once @drops', async ({
   people,
   orders,
   openPhone,
@@ -52,7 +52,7 @@ test('a courier job finished offline across a restart keeps its real times and i
   expect(kept).not.toContain(asha.phone);
 });
 
-test('a provider whose customer cancelled meanwhile is told so, and is not paid', async ({
+test('a provider whose customer cancelled meanwhile is told so, and is not paid @drops', async ({
   people,
   orders,
   openPhone,

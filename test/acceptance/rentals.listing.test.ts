@@ -38,7 +38,7 @@ test('check 7: a car added with 3 photos appears in Rental browse at its daily r
   await renter.expectAccessible();
 });
 
-test('bad input in a listing is explained, and loses no typing or photo', async ({
+test('bad input in a listing is explained, and loses no typing or photo @drops', async ({
   area,
   people,
   openPhone,

@@ -1,6 +1,6 @@
 import {expect, test} from './support/test';
 
-test('the menu lists the role’s screens, and each screen says when it is offline', async ({
+test('the menu lists the role’s screens, and each screen says when it is offline @drops', async ({
   people,
   openPhone,
 }) => {

@@ -76,7 +76,7 @@ test(
   },
 );
 
-test('with the server out of reach, each step of sign-in offers Retry, and a driver lands on their own Home', async ({
+test('with the server out of reach, each step of sign-in offers Retry, and a driver lands on their own Home @drops', async ({
   people,
   openPhone,
 }) => {
@@ -100,7 +100,7 @@ test('with the server out of reach, each step of sign-in offers Retry, and a dri
   await expect(onlineSwitch(page)).toBeEnabled();
 });
 
-test('after a restart the customer is still signed in, with the same order', async ({
+test('after a restart the customer is still signed in, with the same order @drops', async ({
   area,
   people,
   orders,

@@ -141,7 +141,7 @@ test('the ETA follows the marker, which never goes back, and a dragged map stays
   await expect(button(page, 'Cancel')).toBeHidden();
 });
 
-test('a restart opens signed in on the same order, with no network too, and then catches up', async ({
+test('a restart opens signed in on the same order, with no network too, and then catches up @drops', async ({
   people,
   orders,
   area,
@@ -173,7 +173,7 @@ test('a restart opens signed in on the same order, with no network too, and then
   await expect(shown(page, 'Your driver has arrived')).toBeVisible();
 });
 
-test('back from the background, where its connection died unnoticed, the app shows the present status', async ({
+test('back from the background, where its connection died unnoticed, the app shows the present status @drops', async ({
   people,
   orders,
   openPhone,

@@ -70,7 +70,7 @@ test('a sender can pass the PIN to the recipient, or waive it', async ({
   await expect(shown(page, 'The parcel was delivered.')).toBeVisible();
 });
 
-test('with no network the driver goes on, and both are told that the PIN was not checked', async ({
+test('with no network the driver goes on, and both are told that the PIN was not checked @drops', async ({
   people,
   orders,
   openPhone,

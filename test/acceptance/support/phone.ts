@@ -79,11 +79,14 @@ export class Phone {
 
   /** The emulator would go on running a vanished page's queries at every write. */
   async hangUp() {
-    // With the network cut there is no answer to wait for.
-    await Promise.race([
-      this.page.evaluate(() => window.remote.hangUp()),
-      delay(SECOND),
-    ]);
+    const {network} = await this.device();
+    if (network === 'on' || network === 'slow') {
+      // A connection that an earlier cut killed gives no answer.
+      await Promise.race([
+        this.page.evaluate(() => window.remote.hangUp()),
+        delay(10 * SECOND),
+      ]);
+    }
   }
 
   async switchOff() {
