@@ -6,13 +6,14 @@ import type {RentalCar} from './car';
 export const rentalDays = (start: Instant, end: Instant): number =>
   Math.max(1, Math.ceil((end - start) / DAY));
 
+type Calendar = Pick<RentalCar, 'blockedDates' | 'rentedDates'>;
+
+export const takenDates = (car: Calendar): Day[] =>
+  car.blockedDates.concat(car.rentedDates);
+
 /** A rental occupies every date that it touches, the first and last included. */
-export const isCarFree = (
-  car: Pick<RentalCar, 'blockedDates' | 'rentedDates'>,
-  first: Day,
-  last: Day,
-): boolean =>
-  ![...car.blockedDates, ...car.rentedDates].some(day =>
+export const isCarFree = (car: Calendar, first: Day, last: Day): boolean =>
+  !takenDates(car).some(day =>
     occupies({rentalStart: first, rentalEnd: last}, day),
   );
 

@@ -32,11 +32,6 @@ export const rentalTotal = (car: RentalCar, period: RentalPeriod): Paise =>
 export const isFreeDuring = (car: RentalCar, period: RentalPeriod): boolean =>
   isCarFree(car, dayOf(period.scheduledAt), dayOf(period.returnAt));
 
-export const takenDates = (car: RentalCar): Day[] => [
-  ...car.blockedDates,
-  ...car.rentedDates,
-];
-
 /** The first and last dates that a rental booked now can occupy. */
 export const rentableDays = (now: Instant): {min: Day; max: Day} => ({
   min: dayOf(now),

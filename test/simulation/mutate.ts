@@ -37,7 +37,7 @@ const BREAKS = [
     'doc.dueAt <= work.now',
     'doc.dueAt <= work.now - 30_000',
   ],
-  [8, 'rentals/dates.ts', '[...car.blockedDates, ...car.rentedDates]', '[]'],
+  [8, 'rentals/dates.ts', 'car.blockedDates.concat(car.rentedDates)', '[]'],
   [9, 'accounts/rating.ts', 'rating: ratingSum / ratingCount', 'rating: stars'],
 ];
 

@@ -1,11 +1,8 @@
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
 import type {RentalCar} from '@domain/rentals/car';
-import {
-  daysCharged,
-  takenDates,
-  type RentalPeriod,
-} from '@domain/rentals/period';
+import {takenDates} from '@domain/rentals/dates';
+import {daysCharged, type RentalPeriod} from '@domain/rentals/period';
 import {formatDay} from '@domain/time';
 import {counted} from '@domain/words';
 import {useCramped} from '@/shared/theme/appearance';

@@ -1,6 +1,7 @@
 import type {ReactNode} from 'react';
 import type {RentalCar} from '@domain/rentals/car';
-import {rentableDays, takenDates} from '@domain/rentals/period';
+import {takenDates} from '@domain/rentals/dates';
+import {rentableDays} from '@domain/rentals/period';
 import type {WantedPeriod} from '@/entities/car/model/wantedPeriod';
 import {serverNow} from '@/shared/clock/serverClock';
 import {Calendar} from '@/shared/ui/Calendar';
