@@ -4,7 +4,7 @@ import {addDays, dayOf, instantOf, weekOf} from '@domain/time';
 import {BENGALURU} from '../../dev/city/bengaluru';
 import {LISTINGS} from '../../dev/city/cars';
 import {offset} from '../../dev/city/driving';
-import {shown} from '../acceptance/support/locators';
+import {button, shown} from '../acceptance/support/locators';
 import {ordersOf} from '../acceptance/support/orders';
 import {pickCity, pickPlace} from '../acceptance/support/places';
 import {expect, test} from '../acceptance/support/test';
@@ -56,7 +56,8 @@ test('the strip in the README', async ({area, people, openPhone}) => {
   await driver.phone.setNetwork('off');
 
   const rider = albumOf(await openPhone(customer, {at: pickup}));
-  const home = await picture(rider, 'Book again');
+  await expect(button(rider.page, 'Book again')).toHaveCount(3);
+  const home = await picture(rider, 'Recent orders');
 
   const carIds = [
     await people.car(owner, LISTINGS[0]),
