@@ -51,6 +51,9 @@ export const weekOf = (day: Day): Day =>
 export const formatDay = (day: Day, pattern = 'ddd, D MMM'): string =>
   dayjs.utc(day).format(pattern);
 
+/** The first day of that day's month. */
+export const monthOf = (day: Day): Day => formatDay(day, 'YYYY-MM-01');
+
 export const formatTime = (at: Instant): string => inIndia(at).format('h:mm a');
 
 const NEAR_DAYS: Record<number, string> = {

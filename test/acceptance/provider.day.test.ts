@@ -1,7 +1,8 @@
 import Papa from 'papaparse';
 import {formatRupees, providerShare} from '@domain/money';
+import {dayOf, formatDay, monthOf} from '@domain/time';
 import {enrol} from '../../dev/city/people';
-import {button, tap} from './support/locators';
+import {button, radio, shown, tap} from './support/locators';
 import {expect, test} from './support/test';
 import {expectNotice, onlineSwitch, pickUpParcel} from './support/work';
 import {operator, sms} from './support/world';
@@ -186,11 +187,22 @@ test('Earnings shows the cash owed, and shares a statement of every payout', asy
   ).toContainText(formatRupees(total - share));
   await phone.expectAccessible();
 
-  await page.getByRole('radio', {name: 'By week'}).click();
+  await radio(page, 'By week').click();
+  const bothJobs = shown(page, '2 jobs, after Chowk’s 20%');
+  await expect(bothJobs).toBeVisible();
+  await radio(page, 'Dates').click();
+  await radio(page, 'Last month').click();
+  await expect(shown(page, 'Nothing earned')).toBeVisible();
+  await tap(page, /change dates/, 'Next month');
+  const today = dayOf(Date.now());
+  for (const day of [monthOf(today), today]) {
+    await button(page, new RegExp(formatDay(day, ' D MMMM'))).click();
+  }
+  await expect(bothJobs).toBeVisible();
   await tap(page, 'Share statement');
   await expect.poll(async () => (await phone.device()).shared).toHaveLength(1);
   const {title, text} = (await phone.device()).shared[0]!;
-  expect(title).toMatch(/\.csv$/);
+  expect(title).toBe(`chowk-earnings-${monthOf(today)}-to-${today}.csv`);
   expect(
     Papa.parse(text, {header: true, dynamicTyping: true}).data,
   ).toMatchObject([

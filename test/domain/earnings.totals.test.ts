@@ -1,5 +1,12 @@
 import Papa from 'papaparse';
-import {barPeriods, chartPeriod, earnedIn} from '@domain/ledger/earnings';
+import {
+  barPeriods,
+  chartPeriod,
+  earliestDay,
+  earnedIn,
+  formatPeriod,
+  usualPeriods,
+} from '@domain/ledger/earnings';
 import {statementCsv} from '@domain/ledger/statement';
 
 const WEEKS = [
@@ -24,6 +31,26 @@ test('a week’s chart runs from Monday to Sunday, across a new year', () => {
 
 test('the chart of weeks ends with this one', () => {
   expect(chart('week', 0)).toEqual([0, 0, 0, 0, 150_50, 7_00]);
+});
+
+test.each([
+  ['2027-01-07', 'This month', '1 Jan – 7 Jan 2027'],
+  ['2027-01-07', 'Last month', '1 Dec – 31 Dec 2026'],
+  ['2028-03-31', 'Last month', '1 Feb – 29 Feb 2028'],
+  ['2027-03-31', 'This tax year', '1 Apr 2026 – 31 Mar 2027'],
+  ['2027-03-31', 'Last tax year', '1 Apr 2025 – 31 Mar 2026'],
+  ['2027-04-01', 'This tax year', '1 Apr 2027'],
+  ['2027-04-01', 'Last tax year', '1 Apr 2026 – 31 Mar 2027'],
+])('on %s, "%s" is %s', (today, name, dates) => {
+  const period = usualPeriods(today)[name];
+  expect(formatPeriod(period).replace(/\s/g, ' ')).toBe(dates);
+  expect(period.first >= earliestDay(today)).toBe(true);
+});
+
+test('chosen dates count both ends, and no other day of their weeks', () => {
+  expect(
+    earnedIn(WEEKS, {first: '2027-01-03', last: '2027-01-04'}),
+  ).toMatchObject({amount: 57_50, jobs: 3});
 });
 
 const payout = {

@@ -1,7 +1,7 @@
 import type {Booking} from '@domain/contract/booking';
 import {DAY, MINUTE} from '@domain/time';
 import {farAway} from '../acceptance/support/booking';
-import {test} from '../acceptance/support/test';
+import {expect, test} from '../acceptance/support/test';
 import {onlineSwitch} from '../acceptance/support/work';
 import {albumOf} from './support/album';
 import {LONG_CUSTOMER, longTrip} from './support/longNames';
@@ -108,6 +108,12 @@ test('earnings and hours', async ({area, people, orders, openPhone}) => {
   }
   await phone.setNetwork('on');
   await shoot('earnings', 'Cash you owe');
+  await page.getByRole('radio', {name: 'Dates'}).click();
+  await shoot('earnings-choose-dates', 'Or tap the first day');
+  await page.getByRole('radio', {name: 'This tax year'}).click();
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await shoot('earnings-dates', 'Share statement');
+  await page.getByRole('radio', {name: 'By day'}).click();
   await menu('Profile');
   await shootWaits('earnings', {
     reads: ['earnings', 'balances', 'payouts'],

@@ -7,6 +7,7 @@ import {
   eachDay,
   formatDay,
   instantOf,
+  monthOf,
   weekOf,
   type Day,
 } from '@domain/time';
@@ -15,8 +16,6 @@ import {CalendarDay} from './CalendarDay';
 import type {DayRange} from './dayRange';
 import {IconButton} from './IconButton';
 import {Text} from './Text';
-
-const monthOf = (day: Day): Day => formatDay(day, 'YYYY-MM-01');
 
 /** Seven days of 48 points, inside a card's border and a page's margins. */
 const ROOMY_WIDTH = 7 * 48 + 2 * (1 + 16);

@@ -3,11 +3,13 @@ import {
   barPeriods,
   chartPeriod,
   earnedIn,
+  formatPeriod,
   type Earned,
   type Grain,
+  type Period,
 } from '@domain/ledger/earnings';
 import {statementCsv} from '@domain/ledger/statement';
-import {dayOf, formatDay, MINUTE, type Day} from '@domain/time';
+import {dayOf, MINUTE, type Day} from '@domain/time';
 import {currentUid, useUser} from '@/entities/account/model/account';
 import {payoutsIn} from '@/entities/provider/api/queries';
 import {useEarnings} from '@/entities/provider/model/useEarnings';
@@ -20,6 +22,11 @@ import {workNoun} from './workNoun';
 export interface EarningsChart {
   grain: Grain;
   setGrain: (grain: Grain) => void;
+  /** Dates of the person's own, which are totalled with no chart. */
+  chosen: Period | null;
+  choose: (period: Period) => void;
+  choosing: boolean;
+  setChoosing: (choosing: boolean) => void;
   title: string;
   /** Such as "job" or "rental". */
   noun: string;
@@ -41,25 +48,36 @@ const LATEST_TITLES: Record<Grain, string> = {
 
 export function useEarningsChart(): EarningsChart {
   const [{grain, back}, show] = useState({grain: 'day' as Grain, back: 0});
+  const [chosen, setChosen] = useState<Period | null>(null);
+  const [choosing, setChoosing] = useState(false);
   const today = dayOf(useNow(MINUTE));
-  const period = chartPeriod(grain, today, back);
+  const period = chosen ?? chartPeriod(grain, today, back);
   const {first, last} = period;
   const {data: weeks = [], status, retry} = useEarnings(period);
 
   return {
     grain,
+    chosen,
+    choosing,
+    setChoosing,
     today,
     status,
     retry,
     noun: workNoun(useUser()?.roles ?? []),
-    title:
-      back === 0
-        ? LATEST_TITLES[grain]
-        : `${formatDay(first, 'D MMM')} – ${formatDay(last, 'D MMM YYYY')}`,
+    title: chosen || back > 0 ? formatPeriod(period) : LATEST_TITLES[grain],
     total: earnedIn(weeks, period),
-    bars: barPeriods(grain, period).map(bar => earnedIn(weeks, bar)),
+    bars: chosen
+      ? []
+      : barPeriods(grain, period).map(bar => earnedIn(weeks, bar)),
     isLatest: back === 0,
-    setGrain: next => show({grain: next, back: 0}),
+    setGrain(next) {
+      setChosen(null);
+      show({grain: next, back: 0});
+    },
+    choose(next) {
+      setChosen(next);
+      setChoosing(false);
+    },
     goBack: charts => show({grain, back: back + charts}),
     async shareStatement() {
       const payouts = await readAll(payoutsIn(currentUid(), period));

@@ -9,10 +9,10 @@ import {Button} from '@/shared/ui/Button';
 import {Card} from '@/shared/ui/Card';
 import {Divider} from '@/shared/ui/Divider';
 import {FactRow} from '@/shared/ui/FactRow';
-import {IconButton} from '@/shared/ui/IconButton';
 import {Text} from '@/shared/ui/Text';
 import type {EarningsChart} from '../model/useEarningsChart';
 import {BarChart} from './BarChart';
+import {PeriodBar} from './PeriodBar';
 
 const WAITS = {
   loading: 'Adding up…',
@@ -29,27 +29,12 @@ const workBehind = ({jobs}: Earned, noun: string): string =>
   jobs > 0 ? `${counted(jobs, noun)}, after Chowk’s 20%` : 'Nothing earned';
 
 export function ChartCard({chart}: {chart: EarningsChart}): ReactNode {
-  const {title, noun, status, total, bars, isLatest, goBack} = chart;
+  const {noun, status, total, bars, chosen} = chart;
   const online = useOnline();
   const ready = status === 'ready';
   return (
     <Card variant="summary">
-      <View className="-mx-3 -mb-3 -mt-3 flex-row items-center">
-        <IconButton
-          icon="chevron-left"
-          label="Earlier"
-          onPress={() => goBack(1)}
-        />
-        <Text role="heading" variant="section" className="flex-1 text-center">
-          {title}
-        </Text>
-        <IconButton
-          icon="chevron-right"
-          label="Later"
-          disabled={isLatest}
-          onPress={() => goBack(-1)}
-        />
-      </View>
+      <PeriodBar chart={chart} />
       <View accessible className="items-center">
         <Text variant="hero" tone={ready ? 'ink' : 'muted'}>
           {ready ? formatRupees(total.amount) : '₹ –'}
@@ -58,7 +43,7 @@ export function ChartCard({chart}: {chart: EarningsChart}): ReactNode {
           {ready ? workBehind(total, noun) : WAITS[status]}
         </Text>
       </View>
-      <BarChart {...chart} />
+      {!chosen && <BarChart {...chart} />}
       {status === 'failed' && (
         <Button variant="quiet" label="Retry" onPress={chart.retry} />
       )}

@@ -1,4 +1,5 @@
 import type {ReactNode} from 'react';
+import type {Grain} from '@domain/ledger/earnings';
 import {listProps} from '@/shared/firebase/usePages';
 import {EmptyState} from '@/shared/ui/EmptyState';
 import {PagedList} from '@/shared/ui/PagedList';
@@ -9,11 +10,13 @@ import {useEarningsChart} from '../model/useEarningsChart';
 import {usePayouts} from '../model/usePayouts';
 import {BalanceCard} from './BalanceCard';
 import {ChartCard} from './ChartCard';
+import {DatesSheet} from './DatesSheet';
 import {PayoutCard} from './PayoutCard';
 
-const GRAINS = [
+const VIEWS = [
   {value: 'day', label: 'By day'},
   {value: 'week', label: 'By week'},
+  {value: 'dates', label: 'Dates'},
 ] as const;
 
 const FILTERS = [
@@ -40,11 +43,15 @@ export function EarningsScreen(): ReactNode {
         renderItem={payout => <PayoutCard payout={payout} />}
         header={
           <>
-            <Segments
+            <Segments<Grain | 'dates'>
               label="Totals"
-              options={GRAINS}
-              value={chart.grain}
-              onChange={chart.setGrain}
+              options={VIEWS}
+              value={chart.chosen ? 'dates' : chart.grain}
+              onChange={view =>
+                view === 'dates'
+                  ? chart.setChoosing(true)
+                  : chart.setGrain(view)
+              }
             />
             <ChartCard chart={{...chart, retry}} />
             {balance && <BalanceCard {...balance} />}
@@ -66,6 +73,7 @@ export function EarningsScreen(): ReactNode {
           />
         }
       />
+      <DatesSheet chart={chart} />
     </Screen>
   );
 }
