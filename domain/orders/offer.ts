@@ -23,6 +23,7 @@ export interface Offer extends Pick<Order, (typeof OFFERED_FIELDS)[number]> {
   id: string;
   providerId: string;
   orderId: string;
+  /** By road. */
   metresToPickup: number;
   earnings: Paise;
   expiresAt: Instant;

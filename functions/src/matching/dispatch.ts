@@ -37,7 +37,6 @@ export async function dispatch(work: Work, order: Order): Promise<void> {
     work,
     order,
     await work.need('providerProfiles', nearest.found.profile.id),
-    nearest.metres,
   );
 }
 

@@ -1,8 +1,13 @@
 import {pick, round} from 'es-toolkit';
 import {TIMES} from '@domain/limits';
+import {wayTo} from '@domain/orders/eta';
 import {OFFERED_FIELDS} from '@domain/orders/offer';
 import {earningsOf, type Order} from '@domain/orders/order';
-import {profileId, type ProviderProfile} from '@domain/providers/provider';
+import {
+  positionOf,
+  profileId,
+  type ProviderProfile,
+} from '@domain/providers/provider';
 import type {Work} from '../core/work';
 import {updatePresence} from '../providers/presence';
 
@@ -11,16 +16,16 @@ export function makeOffer(
   work: Work,
   order: Order,
   profile: ProviderProfile,
-  metres: number,
 ): void {
   const expiresAt = work.now + TIMES.offer;
+  const way = wayTo(order, positionOf(profile), order.pickup);
   updatePresence(work, profile, {heldBy: order.id});
   work.put('offers', {
     ...pick(order, OFFERED_FIELDS),
     id: profile.userId,
     providerId: profile.userId,
     orderId: order.id,
-    metresToPickup: round(metres),
+    metresToPickup: round(way.km * 1000),
     earnings: earningsOf(order),
     expiresAt,
   });

@@ -35,10 +35,7 @@ export function OfferSheet(): ReactNode {
         </View>
         <View accessible>
           <Text variant="section">To pick-up</Text>
-          <Text variant="figure">
-            {formatDistance(offer.metresToPickup)}
-            <Text variant="caption"> direct</Text>
-          </Text>
+          <Text variant="figure">{formatDistance(offer.metresToPickup)}</Text>
         </View>
       </View>
       <RouteSummary pickup={offer.pickup} dropoff={offer.dropoff} />
