@@ -62,7 +62,9 @@ test('when the driver backs out, the customer is told, may cancel free, and gets
     shown(page, 'Your driver can’t make it, so we are finding another.'),
   ).toBeVisible();
   await button(page, 'Cancel').click();
-  await expect(shown(page, 'Cancelling is free.')).toBeVisible();
+  await expect(
+    shown(page, 'Cancelling is free, and your ₹139.50 is refunded in full.'),
+  ).toBeVisible();
 
   await orders.goOnline(sunil);
   await expect.poll(() => operator.read('offers', sunil.uid)).toBeTruthy();
@@ -104,7 +106,9 @@ test('after ten silent minutes the customer may cancel free or search again', as
 
   await expect(shown(page, 'We haven’t heard from your driver')).toBeVisible();
   await button(page, 'Cancel').click();
-  await expect(shown(page, 'Cancelling is free.')).toBeVisible();
+  await expect(
+    shown(page, 'Cancelling is free, and your ₹139.50 is refunded in full.'),
+  ).toBeVisible();
   await button(page, 'Keep order').click();
   await button(page, 'Search again').click();
 

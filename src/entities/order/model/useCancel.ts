@@ -9,17 +9,17 @@ import {PROVIDER_NOUNS} from './partyWords';
 
 function termsOf(order: Order, fee: Paise): string {
   const paid = order.paymentState === 'paid';
-  const refund = `Your ${formatRupees(order.total)} is refunded in full`;
+  const refund = `your ${formatRupees(order.total)} is refunded in full`;
   if (fee === 0) {
-    return `Cancelling is free.${paid ? ` ${refund}.` : ''}`;
+    return `Cancelling is free${paid ? `, and ${refund}` : ''}.`;
   }
   const why =
     order.service === 'rental'
-      ? 'The owner has kept the car for you, so there is a fee.'
-      : `Your ${PROVIDER_NOUNS[order.kind]} has already set out, so there is a fee.`;
+      ? 'The owner has kept the car for you'
+      : `Your ${PROVIDER_NOUNS[order.kind]} has already set out`;
   return paid
-    ? `${why} ${refund}, and the fee is charged on its own.`
-    : `${why} It is added to your next order.`;
+    ? `${why}, so ${refund} and a fee is charged on its own.`
+    : `${why}, so a fee is added to your next order.`;
 }
 
 /** Reads the ping that tracking keeps, without drawing again at each one. */
