@@ -1,4 +1,4 @@
-import type {Page} from '@playwright/test';
+import type {Page, Route} from '@playwright/test';
 import {button, shown} from './support/locators';
 import {expect, test} from './support/test';
 import {expectMarkerAt, lastShared} from './support/tracking';
@@ -19,7 +19,14 @@ test('the rider’s PIN starts the trip, and she can then share her trip or call
 
   await button(driver.page, 'Picked up').click();
   await driver.page.getByRole('textbox', {name: 'PIN'}).fill(pin);
+  // Closed during a slow check, the sheet would start the trip behind his back.
+  const held: Route[] = [];
+  await driver.page.route('**/checkPin', route => held.push(route));
   await button(driver.page, 'Confirm pick-up').click();
+  await expect.poll(() => held.length).toBe(1);
+  await expect(button(driver.page, 'Not now')).toBeDisabled();
+  await expect(button(driver.page, 'Close')).toBeHidden();
+  await held[0]!.continue();
   await expect(shown(rider.page, 'You are on your way')).toBeVisible();
   await expect(pinOn(rider.page)).toBeHidden();
 

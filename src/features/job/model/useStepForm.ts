@@ -10,7 +10,7 @@ import {useSchemaForm, type SchemaForm} from '@/shared/actions/useSchemaForm';
 import {useOnline} from '@/shared/connectivity/connectivity';
 import {call} from '@/shared/firebase/call';
 
-export type PinNeed = 'none' | 'ask' | 'locked' | 'no_network';
+type PinNeed = 'none' | 'ask' | 'locked' | 'no_network';
 
 export interface Proof {
   photo: string | undefined;

@@ -1,4 +1,4 @@
-import type {ReactNode} from 'react';
+import {useEffect, useState, type ReactNode} from 'react';
 import {View} from 'react-native';
 import type {Order} from '@domain/orders/order';
 import {Button} from '@/shared/ui/Button';
@@ -67,8 +67,17 @@ interface Props {
   onClose: () => void;
 }
 
-function StepFields({job, step, onClose}: Props): ReactNode {
+function StepFields({
+  job,
+  step,
+  onClose,
+  onBusy,
+}: Props & {onBusy: (busy: boolean) => void}): ReactNode {
   const form = useStepForm(job, step, onClose);
+  useEffect(() => {
+    onBusy(form.busy);
+    return () => onBusy(false);
+  }, [form.busy, onBusy]);
   return (
     <>
       <Text tone="muted">{checkOf(job, step)}</Text>
@@ -84,6 +93,7 @@ function StepFields({job, step, onClose}: Props): ReactNode {
           variant="quiet"
           label="Not now"
           className="grow"
+          disabled={form.busy}
           onPress={onClose}
         />
         <Button
@@ -104,15 +114,17 @@ export function StepSheet({
   ...props
 }: Props & {open: boolean}): ReactNode {
   const {icon, title} = WORDS[props.step];
+  const [busy, setBusy] = useState(false);
   return (
     <Sheet
       key={props.step}
       open={open}
       onClose={props.onClose}
+      locked={busy}
       tone="success"
       icon={icon}
       title={title}>
-      <StepFields {...props} />
+      <StepFields {...props} onBusy={setBusy} />
     </Sheet>
   );
 }
