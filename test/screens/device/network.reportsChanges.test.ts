@@ -1,4 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
+import {AppState} from 'react-native';
 import {network} from '@/device/network';
 
 jest.mock('@react-native-community/netinfo', () =>
@@ -13,4 +14,14 @@ test('only a known loss of the network counts as offline', () => {
   [null, false, true].forEach(isConnected => report({isConnected}));
 
   expect(heard.mock.calls.flat()).toEqual([true, false, true]);
+});
+
+test('the network is read afresh each time the app comes to the front', () => {
+  network.watch(jest.fn());
+
+  const [, changeTo] = jest.mocked(AppState.addEventListener).mock.lastCall!;
+  changeTo('background');
+  expect(NetInfo.refresh).not.toHaveBeenCalled();
+  changeTo('active');
+  expect(NetInfo.refresh).toHaveBeenCalledTimes(1);
 });
