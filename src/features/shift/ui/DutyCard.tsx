@@ -2,7 +2,7 @@ import type {ReactNode} from 'react';
 import {View} from 'react-native';
 import {formatPlate} from '@domain/input/plate';
 import {LIMITS} from '@domain/limits';
-import type {ProviderProfile} from '@domain/providers/provider';
+import {positionOf, type ProviderProfile} from '@domain/providers/provider';
 import {usePosition} from '@/entities/provider/model/position';
 import {useOnlineKind} from '@/entities/provider/model/profiles';
 import {useOnline} from '@/shared/connectivity/connectivity';
@@ -18,7 +18,7 @@ function WhereIAm({profile}: {profile: ProviderProfile}): ReactNode {
   const {Map} = ports();
   const dark = useDark();
   const fix = usePosition(position => position.fix);
-  const {lat, lng} = fix ?? {lat: profile.lastLat, lng: profile.lastLng};
+  const {lat, lng} = fix ?? positionOf(profile);
   return (
     <View className="pointer-events-none absolute inset-0">
       <Map
