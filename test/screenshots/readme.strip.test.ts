@@ -79,6 +79,7 @@ test('the strip in the README', async ({area, people, openPhone}) => {
   await rider.tap('Back', 'Taxi');
   await pickPlace(rider.page, 'Pick-up', pickup);
   await pickPlace(rider.page, 'Drop-off', dropoff);
+  await expect(shown(rider.page, /In \d+ min/)).toBeVisible();
   const taxi = await picture(rider, /km ·/);
 
   await rider.tap('Back');
