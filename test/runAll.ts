@@ -1,7 +1,6 @@
 // Runs every check and suite, and ends with one line of totals.
 import {once} from 'node:events';
 import {mkdir, open, readFile, rm} from 'node:fs/promises';
-import {constants, setPriority} from 'node:os';
 import path from 'node:path';
 import type {JSONReport} from '@playwright/test/reporter';
 import spawn from 'cross-spawn';
@@ -17,6 +16,7 @@ interface Count {
 
 interface Step {
   script: string;
+  args?: string[];
   /** A step with no runner is a check, and counts as one test. */
   runner?: {args(report: string): string[]; count(report: string): Count};
   /** Which ports it takes. The first are left to a running `npm run dev`. */
@@ -52,24 +52,23 @@ const LANES: Step[][] = [
   [{script: 'test:acceptance', runner: PLAYWRIGHT, stack: 1}],
   [
     {script: 'test:unit', runner: JEST},
-    {script: 'test:functions', runner: JEST, stack: 2},
-    {script: 'test:rules', runner: JEST, stack: 3},
+    {script: 'test:server', runner: JEST, stack: 2},
   ],
-  [{script: 'bundle'}],
+  [{script: 'bundle', args: ['--max-workers=2']}],
   [{script: 'typecheck'}, {script: 'lint'}],
 ];
 
 const totals = ({passed, failed}: Count) =>
   `${passed} passed, ${failed} failed`;
 
-async function run({script, runner, stack = 0}: Step) {
+async function run({script, args = [], runner, stack = 0}: Step) {
   const files = path.join(RESULTS, script.replace('test:', ''));
   const [logFile, report] = [`${files}.log`, `${files}.json`];
   const startedAt = Date.now();
   const log = await open(logFile, 'w');
   const child = spawn(
     'npm',
-    ['run', script, '--', ...(runner?.args(report) ?? [])],
+    ['run', script, '--', ...args, ...(runner?.args(report) ?? [])],
     {
       env: {
         ...process.env,
@@ -81,10 +80,6 @@ async function run({script, runner, stack = 0}: Step) {
       stdio: ['ignore', log.fd, log.fd],
     },
   );
-  if (!runner && child.pid) {
-    // A check has no deadline to miss, so it gives way to the suites.
-    setPriority(child.pid, constants.priority.PRIORITY_LOW);
-  }
   await once(child, 'exit');
   await log.close();
 
