@@ -54,7 +54,8 @@ export const formatDay = (day: Day, pattern = 'ddd, D MMM'): string =>
 /** The first day of that day's month. */
 export const monthOf = (day: Day): Day => formatDay(day, 'YYYY-MM-01');
 
-export const formatTime = (at: Instant): string => inIndia(at).format('h:mm a');
+export const formatTime = (at: Instant): string =>
+  inIndia(at).format('h:mm\u00A0a');
 
 const NEAR_DAYS: Record<number, string> = {
   [-1]: 'Yesterday',

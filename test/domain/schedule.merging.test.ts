@@ -51,5 +51,9 @@ test('merging covers the same times, each once', () => {
 test('a slot that crosses midnight says so', () => {
   expect(
     slots('1 22:00 06:00', '1 18:00 00:00', '1 00:00 00:00').map(formatSlot),
-  ).toEqual(['10:00 pm – 6:00 am next day', '6:00 pm – midnight', 'All day']);
+  ).toEqual([
+    '10:00\u00A0pm – 6:00\u00A0am next day',
+    '6:00\u00A0pm – midnight',
+    'All day',
+  ]);
 });

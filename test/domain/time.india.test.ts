@@ -27,7 +27,7 @@ test('days and weeks turn at India’s midnight', () => {
     '2027-05-31',
     '2027-06-07',
   ]);
-  expect(formatMoment(midnight, midnight - 1)).toBe('Tomorrow, 12:00 am');
+  expect(formatMoment(midnight, midnight - 1)).toBe('Tomorrow, 12:00\u00A0am');
   fc.assert(
     fc.property(moment, at => instantOf(dayOf(at), clockTimeOf(at)) === at),
     {seed: 1},

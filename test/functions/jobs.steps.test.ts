@@ -142,7 +142,7 @@ test(
     const noShow = () => driver.call('reportNoShow', {orderId});
     world.now += 15 * MINUTE;
     await driver.step(orderId, 'arrive', {at: world.now - 14 * MINUTE});
-    expect(await refusalOf(noShow())).toMatch(/wait until 10:25 am/);
+    expect(await refusalOf(noShow())).toMatch(/wait until 10:25\sam/);
     world.now += 10 * MINUTE;
     await driver.ping(orderId, north(900));
     expect(await refusalOf(noShow())).toMatch(/within 300 m/);
