@@ -7,7 +7,7 @@ import type {Vehicle, VehicleClass} from '../providers/vehicle';
 import type {CarCategory, Inspection} from '../rentals/car';
 import type {Day, Instant} from '../time';
 
-export const SERVICES = ['courier', 'taxi', 'outstation', 'rental'] as const;
+export const SERVICES = ['courier', 'taxi', 'rental', 'outstation'] as const;
 export type Service = (typeof SERVICES)[number];
 export const SERVICE_NAMES: Record<Service, string> = {
   courier: 'Courier',

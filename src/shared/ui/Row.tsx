@@ -33,13 +33,15 @@ export function Row({
 }: Props): ReactNode {
   const {locked, press} = useLockedPress(onPress);
   const cramped = useCramped();
+  // Where room is short, a picture stays only to show that its row can be pressed.
+  const pictured = !cramped || (!!onPress && !trailing);
   const picture = icon ? <IconTile icon={icon} tone={tone} /> : leading;
   const chevron = onPress && !cramped && (
     <Icon name="chevron-right" tone="outline" />
   );
   const content = (
     <>
-      {!(cramped && trailing) && picture}
+      {pictured && picture}
       <View className="flex-1">
         <Text
           tone={tone === 'danger' ? 'danger' : 'ink'}

@@ -6,6 +6,7 @@ import {earningsOf, SERVICE_NAMES, type Order} from '@domain/orders/order';
 import {formatMoment, MINUTE} from '@domain/time';
 import {useUid} from '@/entities/account/model/account';
 import {useNow} from '@/shared/clock/useNow';
+import {useCramped} from '@/shared/theme/appearance';
 import {Badge} from '@/shared/ui/Badge';
 import {Card} from '@/shared/ui/Card';
 import {IconTile} from '@/shared/ui/IconTile';
@@ -26,6 +27,7 @@ export function OrderCard({
 }: PropsWithChildren<{order: Order}>): ReactNode {
   const navigation = useNavigation();
   const uid = useUid();
+  const cramped = useCramped();
   const now = useNow(MINUTE);
   const order = useWithTakenSteps(stored);
   const side = useSide(order);
@@ -41,10 +43,12 @@ export function OrderCard({
         }
         className="gap-3 active:opacity-60">
         <View className="flex-row items-center gap-3">
-          <IconTile
-            icon={SERVICE_ICONS[order.service]}
-            tone={order.open ? 'brand' : 'info'}
-          />
+          {!cramped && (
+            <IconTile
+              icon={SERVICE_ICONS[order.service]}
+              tone={order.open ? 'brand' : 'info'}
+            />
+          )}
           <View className="flex-1">
             <View className="flex-row flex-wrap items-center justify-between gap-x-2">
               <Text variant="strong" className="shrink">

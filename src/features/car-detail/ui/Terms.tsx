@@ -1,7 +1,6 @@
 import {Fragment, type ReactNode} from 'react';
 import {TIMES} from '@domain/limits';
 import {HOUR} from '@domain/time';
-import {useCramped} from '@/shared/theme/appearance';
 import {Card} from '@/shared/ui/Card';
 import {Divider} from '@/shared/ui/Divider';
 import {Row} from '@/shared/ui/Row';
@@ -37,14 +36,13 @@ const TERMS = [
 ] as const;
 
 export function Terms(): ReactNode {
-  const cramped = useCramped();
   return (
     <Section title="Good to know">
       <Card variant="rows">
-        {TERMS.map(({icon, ...words}, index) => (
-          <Fragment key={icon}>
+        {TERMS.map((term, index) => (
+          <Fragment key={term.icon}>
             {index > 0 && <Divider />}
-            <Row icon={cramped ? undefined : icon} {...words} />
+            <Row {...term} />
           </Fragment>
         ))}
       </Card>

@@ -11,6 +11,7 @@ import {
   FUEL_NAMES,
   TRANSMISSION_NAMES,
 } from '@/entities/car/model/words';
+import {useCramped} from '@/shared/theme/appearance';
 import {ChoiceChips} from '@/shared/ui/ChoiceChips';
 import {FormField} from '@/shared/ui/FormField';
 import {optionsOf} from '@/shared/ui/optionsOf';
@@ -20,6 +21,7 @@ import type {CarControl} from '../model/useCarEditor';
 import {useCarField} from '../model/useCarField';
 
 export function CarFields({control}: {control: CarControl}): ReactNode {
+  const cramped = useCramped();
   const typed = (name: CarField) => ({
     control,
     name,
@@ -33,17 +35,17 @@ export function CarFields({control}: {control: CarControl}): ReactNode {
         placeholder="Such as Maruti Suzuki"
         autoCapitalize="words"
       />
-      <View className="flex-row gap-3">
+      <View className={cramped ? 'gap-4' : 'flex-row gap-3'}>
         <FormField
           {...typed('model')}
           placeholder="Such as Swift"
           autoCapitalize="words"
-          className="flex-[3]"
+          className={cramped ? '' : 'flex-[3]'}
         />
         <FormField
           {...typed('year')}
           inputMode="numeric"
-          className="flex-[2]"
+          className={cramped ? '' : 'flex-[2]'}
         />
       </View>
       <FormField

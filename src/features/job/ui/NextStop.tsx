@@ -14,7 +14,7 @@ interface Props extends Plan {
   job: Order;
 }
 
-export function NextStop({job, task, stop, timing}: Props): ReactNode {
+export function NextStop({job, step, task, stop, timing}: Props): ReactNode {
   const cramped = useCramped();
   const away = usePosition(
     ({fix}) => fix && formatAway(wayTo(job, fix, stop).km),
@@ -27,7 +27,7 @@ export function NextStop({job, task, stop, timing}: Props): ReactNode {
             {task}
           </Text>
           <View className="flex-row flex-wrap gap-x-3">
-            {!!away && <Text variant="label">{away}</Text>}
+            {step !== 'start' && !!away && <Text variant="label">{away}</Text>}
             {!!timing && <Text variant="label">{timing}</Text>}
           </View>
         </View>

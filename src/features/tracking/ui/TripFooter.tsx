@@ -25,6 +25,7 @@ export function TripFooter({order}: {order: Order}): ReactNode {
       <Button
         variant="quiet"
         label="Details"
+        className="px-2.5"
         onPress={() => navigation.navigate('Receipt', {orderId: order.id})}
       />
       {canMove(order, 'cancelled', 'customer') && <CancelOrder order={order} />}
