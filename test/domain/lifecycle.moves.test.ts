@@ -50,7 +50,7 @@ test('whoever tries whatever, an order is paid before it is served, picked up be
         );
       }
     }),
-    {seed: 1, numRuns: 500},
+    {seed: 1, numRuns: 1000},
   );
   expect(completed).toBeGreaterThan(10);
 });
