@@ -2,6 +2,7 @@ import type {ReactNode} from 'react';
 import {View} from 'react-native';
 import {END_MARKS, END_NAMES, type End} from '@/entities/place/ui/ends';
 import {Icon} from '@/shared/ui/Icon';
+import type {OrderContacts} from '@domain/orders/order';
 import type {Place} from '@domain/places/place';
 import {Text} from '@/shared/ui/Text';
 
@@ -43,8 +44,8 @@ function Stop({
 interface Props {
   pickup: Pick<Place, 'label'>;
   dropoff: Pick<Place, 'label'> | null;
-  pickupAddress?: string;
-  dropoffAddress?: string;
+  /** With these, each stop shows its flat or landmark. */
+  contacts?: OrderContacts | null;
   /** No name is cut short, however long. */
   inFull?: boolean;
 }
@@ -52,8 +53,7 @@ interface Props {
 export function RouteSummary({
   pickup,
   dropoff,
-  pickupAddress,
-  dropoffAddress,
+  contacts,
   inFull,
 }: Props): ReactNode {
   return (
@@ -61,7 +61,7 @@ export function RouteSummary({
       <Stop
         end="pickup"
         place={pickup}
-        address={pickupAddress}
+        address={contacts?.pickupAddress}
         continues={!!dropoff}
         inFull={inFull}
       />
@@ -69,7 +69,7 @@ export function RouteSummary({
         <Stop
           end="dropoff"
           place={dropoff}
-          address={dropoffAddress}
+          address={contacts?.dropoffAddress}
           inFull={inFull}
         />
       )}

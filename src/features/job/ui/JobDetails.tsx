@@ -42,8 +42,7 @@ export function JobDetails({job, contacts, delivering}: Props): ReactNode {
       <RouteSummary
         pickup={job.pickup}
         dropoff={job.dropoff}
-        pickupAddress={contacts?.pickupAddress}
-        dropoffAddress={contacts?.dropoffAddress}
+        contacts={contacts}
       />
       <FactRow strong label="You earn" value={formatRupees(earningsOf(job))} />
     </>

@@ -51,8 +51,7 @@ export function BookingSummary({order, now}: Props): ReactNode {
         inFull
         pickup={order.pickup}
         dropoff={order.dropoff}
-        pickupAddress={contacts?.pickupAddress}
-        dropoffAddress={contacts?.dropoffAddress}
+        contacts={contacts}
       />
       {contacts?.recipient && (
         <FactRow

@@ -22,8 +22,7 @@ export function Details({order, contacts}: Props): ReactNode {
               inFull
               pickup={order.pickup}
               dropoff={order.dropoff}
-              pickupAddress={contacts?.pickupAddress}
-              dropoffAddress={contacts?.dropoffAddress}
+              contacts={contacts}
             />
             <Divider />
           </>
